@@ -1,0 +1,75 @@
+import { isSameYear } from 'date-fns';
+
+import { getDayOffset, parseDateKey } from '../domain/days';
+
+/** Constructing an Intl formatter is slow on Hermes, so it happens once, on first use. */
+function createLazyFormatter(locale, options) {
+  let formatter;
+  return (time) => {
+    formatter ??= new Intl.DateTimeFormat(locale, options);
+    // ICU emits a narrow no-break space, which the app's font lacks.
+    return formatter.format(time).replace(/\s/g, ' ');
+  };
+}
+
+/** @param {{t: Function, locale: string, uses24HourClock: boolean | null}} settings */
+export function createDateFormat({ t, locale, uses24HourClock }) {
+  const createFormatter = (options) => createLazyFormatter(locale, options);
+  const clock = uses24HourClock == null ? {} : { hourCycle: uses24HourClock ? 'h23' : 'h12' };
+
+  const formatClockTime = createFormatter({ hour: 'numeric', minute: '2-digit', ...clock });
+  const formatClockHour = createFormatter({ hour: 'numeric', ...clock });
+  const formatDate = createFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
+  const formatLongDate = createFormatter({ year: 'numeric', month: 'long', day: 'numeric' });
+  const formatMonthDay = createFormatter({ month: 'short', day: 'numeric' });
+  const formatShortDay = createFormatter({ weekday: 'short', month: 'short', day: 'numeric' });
+
+  function formatTime(time) {
+    return formatClockTime(time).toLowerCase();
+  }
+
+  /** A 24-hour clock keeps its minutes, because a bare "06" does not read as a time. */
+  function formatHour(hour) {
+    const time = new Date(2000, 0, 1, hour);
+    const hourText = formatClockHour(time);
+    return /^\d+$/.test(hourText) || uses24HourClock ? formatTime(time) : hourText.toLowerCase();
+  }
+
+  function formatDay(time, now) {
+    const dayOffset = getDayOffset(time, now);
+    if (dayOffset === 0) return t('format.today');
+    if (dayOffset === 1) return t('format.yesterday');
+    return isSameYear(time, now) ? formatShortDay(time) : formatDate(time);
+  }
+
+  function formatDayTime(time, now) {
+    const dayOffset = getDayOffset(time, now);
+    if (dayOffset === 0) return formatTime(time);
+    if (dayOffset === 1) return t('format.yesterdayTime', { time: formatTime(time) });
+    const date = isSameYear(time, now) ? formatMonthDay(time) : formatDate(time);
+    return t('format.dateTime', { date, time: formatTime(time) });
+  }
+
+  function formatTimeRange(start, end, now) {
+    const isOneDay = getDayOffset(start, end) === 0;
+    return t('format.range', {
+      start: formatDayTime(start, now),
+      end: isOneDay ? formatTime(end) : formatDayTime(end, now),
+    });
+  }
+
+  return {
+    formatTime,
+    formatHour,
+    formatDay,
+    formatDayTime,
+    formatTimeRange,
+    formatDate,
+    formatMonthDay,
+    formatShortDay,
+    formatLongDay: createFormatter({ weekday: 'long', month: 'long', day: 'numeric' }),
+    formatWeekday: createFormatter({ weekday: 'short' }),
+    formatWeekdayInitial: createFormatter({ weekday: 'narrow' }),
+    formatBirthDate: (birthDate) => formatLongDate(parseDateKey(birthDate)),
+  };
+}
