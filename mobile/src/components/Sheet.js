@@ -1,0 +1,125 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomInset } from '../navigation/useBottomClearance';
+import { createUseStyles, useTheme } from '../theme';
+import { askToDiscardChanges } from './Confirmation';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SurfaceContext } from './Surface';
+
+export const SheetContext = createContext(false);
+
+/**
+ * A bottom sheet as tall as its content. It opens when mounted and slides away when unmounted.
+ * While `isDirty`, closing it asks first.
+ */
+export function Sheet({ label, isDirty = false, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { motion, spacing } = useTheme();
+  const { height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + spacing.sm;
+  const bottomInset = useBottomInset();
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  const requestClose = async () => {
+    if (isDirty && !(await askToDiscardChanges(t))) return;
+    if (isMountedRef.current) onClose();
+  };
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  // The library treats this function as a component type, so a new one would remount the backdrop.
+  const renderBackdrop = useCallback(
+    (backdropProps) => (
+      <SheetBackdrop {...backdropProps} onPress={() => requestCloseRef.current()} />
+    ),
+    [],
+  );
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    modalRef.current.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestCloseRef.current();
+      return true;
+    });
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+      Keyboard.dismiss();
+    };
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      // As one accessible element, the sheet would hide its content from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={topInset}
+      maxDynamicContentSize={height - topInset}
+      enablePanDownToClose={!isDirty}
+      keyboardBlurBehavior="restore"
+      animationConfigs={{ duration: motion.normalMs, easing: Easing.out(Easing.cubic) }}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      // The library also reports the end of the slide that unmounting starts.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: bottomInset }]}
+        >
+          <SheetContext value>
+            <SurfaceContext value>{children}</SurfaceContext>
+          </SheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
+  background: {
+    backgroundColor: colors.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    ...sizes.sheetHandle,
+    alignSelf: 'center',
+    marginVertical: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.track,
+  },
+  content: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+}));

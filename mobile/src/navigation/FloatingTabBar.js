@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GradientFill } from '../components/GradientFill';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { Typography } from '../components/Typography';
+import { applyOpacity, createUseStyles, maxFontScales } from '../theme';
+import { useBottomInset } from './useBottomClearance';
+
+const TAB_ICONS = { Rooms: 'grid', Today: 'today', Patterns: 'stats-chart', Settings: 'settings' };
+
+function Tab({ icon, label, isSelected, onPress }) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="lg" />
+      <Typography
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.tabBar}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+/** The tabs, with a raised "+" between them when there is an `onQuickLog`. */
+export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottom = useBottomInset();
+
+  const openTab = (route) => {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name);
+  };
+  const tabs = state.routes.map((route, index) => (
+    <Tab
+      key={route.key}
+      icon={TAB_ICONS[route.name]}
+      label={descriptors[route.key].options.title}
+      isSelected={index === state.index}
+      onPress={() => openTab(route)}
+    />
+  ));
+
+  return (
+    <View style={[styles.frame, { bottom }]}>
+      <View role="tablist" style={styles.bar}>
+        {tabs.slice(0, tabs.length / 2)}
+        {onQuickLog && <View style={styles.actionGap} />}
+        {tabs.slice(tabs.length / 2)}
+      </View>
+      {onQuickLog && (
+        <Touchable
+          aria-label={t('common.tabs.quickLog')}
+          onPress={onQuickLog}
+          style={styles.action}
+        >
+          <GradientFill radius="round" />
+          <Icon name="add" size="xl" color="onPrimary" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  frame: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    alignItems: 'center',
+    // Holds the raised button inside the frame: Android ignores touches outside a parent's bounds.
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: spacing.xs + spacing.xxs,
+    borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+    backgroundColor: colors.tabBar,
+    ...shadows.floating,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    borderRadius: radii.tile,
+  },
+  selectedTab: { backgroundColor: applyOpacity(colors.primary) },
+  actionGap: { width: sizes.tabBarAction + spacing.xs },
+  action: {
+    position: 'absolute',
+    top: 0,
+    width: sizes.tabBarAction,
+    height: sizes.tabBarAction,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    ...shadows.primary,
+  },
+}));
