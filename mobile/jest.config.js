@@ -1,0 +1,27 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Packages that publish untranspiled source or only ES modules, beyond those jest-expo lists. */
+const TRANSFORMED_PACKAGES = ['@formatjs', '@gorhom', '@shopify/flash-list'];
+
+const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.js'],
+    testEnvironment: '<rootDir>/test/environment.js',
+    resolver: '<rootDir>/test/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    // Metro bundles the source; in the CommonJS build the worklets capture all of react-native.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    clearMocks: true,
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };

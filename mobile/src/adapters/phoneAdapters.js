@@ -1,0 +1,20 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { modelName } from 'expo-device';
+
+import { databases } from './databases';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { share } from './share';
+import { tokenStore } from './tokenStore';
+
+/** @type {import('./AdaptersContext').Adapters} */
+export const phoneAdapters = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  deviceName: modelName,
+  tokenStore,
+  databases,
+  DateTimePicker,
+  SheetTextInput: BottomSheetTextInput,
+  share,
+  files,
+};

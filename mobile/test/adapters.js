@@ -1,0 +1,40 @@
+import { Text, TextInput } from 'react-native';
+
+import { createTestDatabases } from './databases';
+
+/** Choose a value with `fireEvent(screen.getByLabelText(label), 'change', date)`. */
+function DateTimePicker({ label, accessibilityLabel }) {
+  return <Text accessibilityLabel={accessibilityLabel}>{label}</Text>;
+}
+
+function createTokenStore() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+/** The adapters of one device, in memory. Nothing listens at the default `apiUrl`. */
+export function createTestAdapters(overrides = {}) {
+  return {
+    apiUrl: 'http://127.0.0.1:1',
+    deviceName: 'Test phone',
+    tokenStore: createTokenStore(),
+    databases: createTestDatabases(),
+    DateTimePicker,
+    SheetTextInput: TextInput,
+    share: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+    },
+    files: { pickFile: jest.fn(async () => null) },
+    ...overrides,
+  };
+}
