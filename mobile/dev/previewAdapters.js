@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import { databases } from '../src/adapters/databases';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { files } from './standIns/files';
+import { notifications } from './standIns/notifications';
+import { passkeys } from './standIns/passkeys';
 import { share } from './standIns/share';
 import { tokenStore } from './standIns/tokenStore';
 
@@ -17,4 +19,6 @@ export const previewAdapters = {
   SheetTextInput: TextInput,
   share,
   files,
+  passkeys,
+  notifications,
 };

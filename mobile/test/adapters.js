@@ -35,6 +35,21 @@ export function createTestAdapters(overrides = {}) {
       sharePdf: jest.fn(async () => {}),
     },
     files: { pickFile: jest.fn(async () => null) },
+    passkeys: {
+      isSupported: () => false,
+      createCredential: jest.fn(async () => null),
+      getCredential: jest.fn(async () => null),
+    },
+    notifications: {
+      getPermission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
+      openSystemSettings: jest.fn(async () => {}),
+      startDelivery: jest.fn(async () => {}),
+      stopDelivery: jest.fn(async () => {}),
+      showNotification: jest.fn(async () => {}),
+      dismissNotifications: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
     ...overrides,
   };
 }

@@ -12,6 +12,8 @@ import { createContext, use } from 'react';
  * @property {typeof import('react-native').TextInput} SheetTextInput A field inside a sheet.
  * @property {typeof import('./share').share} share
  * @property {typeof import('./files').files} files
+ * @property {typeof import('./passkeys').passkeys} passkeys
+ * @property {typeof import('./notifications').notifications} notifications
  */
 
 const AdaptersContext = createContext(null);

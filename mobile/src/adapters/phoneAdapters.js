@@ -4,6 +4,8 @@ import { modelName } from 'expo-device';
 import { databases } from './databases';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
+import { notifications } from './notifications';
+import { passkeys } from './passkeys';
 import { share } from './share';
 import { tokenStore } from './tokenStore';
 
@@ -17,4 +19,6 @@ export const phoneAdapters = {
   SheetTextInput: BottomSheetTextInput,
   share,
   files,
+  passkeys,
+  notifications,
 };

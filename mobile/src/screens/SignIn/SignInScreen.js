@@ -1,6 +1,18 @@
-import { Heading } from '../../components/Heading';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+
+import { CodeStep } from './CodeStep';
+import { EmailStep } from './EmailStep';
 
 export function SignInScreen() {
-  return <Screen header={<Heading title="SignIn" />} />;
+  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
+
+  if (isCodeSent) {
+    return <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />;
+  }
+  return (
+    <EmailStep
+      initialEmail={email}
+      onCodeSent={(address) => setProgress({ email: address, isCodeSent: true })}
+    />
+  );
 }

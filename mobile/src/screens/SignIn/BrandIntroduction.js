@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BrandMark } from '../../components/BrandMark';
+import { IconTile } from '../../components/IconTile';
+import { Typography } from '../../components/Typography';
+import { ENTRY_TYPES } from '../../domain/entryDefaults';
+import { createUseStyles, entryIcons } from '../../theme';
+
+export function BrandIntroduction() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.introduction}>
+      <BrandMark />
+      <View style={styles.text}>
+        <Typography variant="display" role="heading">
+          {t('common.appName')}
+        </Typography>
+        <Typography variant="lead" color="textSecondary">
+          {t('signIn.tagline')}
+        </Typography>
+      </View>
+      <View style={styles.entryTypes}>
+        {ENTRY_TYPES.map((type) => (
+          <IconTile key={type} icon={entryIcons[type]} color={type} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createUseStyles(({ spacing }) => ({
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingVertical: spacing.lg,
+  },
+  text: { gap: spacing.sm, paddingRight: spacing.xxl },
+  entryTypes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));
