@@ -1,0 +1,21 @@
+/**
+ * Tells the screens which stored data to read again.
+ *
+ * @callback NotifyChange
+ * @param {'records' | 'circles' | 'childSync' | 'writes' | 'revokedChildren'} topic
+ * @param {string} [childId]
+ */
+
+/**
+ * Announces everything that `writes` are laid over.
+ *
+ * @param {NotifyChange} notifyChange
+ */
+export function notifyWritesChanged(notifyChange, writes) {
+  if (writes.length === 0) return;
+  notifyChange('writes');
+  if (writes.some((write) => !write.childId)) notifyChange('circles');
+
+  const childIds = writes.flatMap((write) => write.childId ?? write.payload?.local?.childIds ?? []);
+  for (const childId of new Set(childIds)) notifyChange('records', childId);
+}
