@@ -13,6 +13,7 @@ import { ToastHost } from './components/Toast';
 import { useAppliedLanguage } from './hooks/useAppliedLanguage';
 import { useArePreferencesLoaded, usePreferences } from './hooks/usePreferences';
 import { useSession } from './hooks/useSession';
+import { useInviteLinkListener } from './navigation/inviteLink';
 import { SessionGate } from './navigation/SessionGate';
 import { ThemeProvider, useTheme } from './theme';
 import { fontAssets } from './theme/fontAssets';
@@ -43,6 +44,7 @@ function useIsReady(adapters) {
 export function App({ adapters }) {
   const appearance = usePreferences((state) => state.appearance);
   useAppliedLanguage();
+  useInviteLinkListener();
   if (!useIsReady(adapters)) return null;
 
   return (

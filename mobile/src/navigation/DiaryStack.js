@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { JoinCircleScreen } from '../screens/JoinCircle/JoinCircleScreen';
+import { MembersScreen } from '../screens/Members/MembersScreen';
+import { NewInviteScreen } from '../screens/NewInvite/NewInviteScreen';
 import { DiaryTabs } from './DiaryTabs';
 
 const Stack = createNativeStackNavigator();
@@ -8,6 +11,9 @@ export function DiaryStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={DiaryTabs} />
+      <Stack.Screen name="JoinCircle" component={JoinCircleScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="NewInvite" component={NewInviteScreen} />
     </Stack.Navigator>
   );
 }

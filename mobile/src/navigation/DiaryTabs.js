@@ -8,6 +8,7 @@ import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TodayScreen } from '../screens/Today/TodayScreen';
 import { DiaryTabBar } from './DiaryTabBar';
+import { useOpenPendingInvite } from './inviteLink';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -16,6 +17,7 @@ const renderTabBar = (tabBarProps) => <DiaryTabBar {...tabBarProps} />;
 export function DiaryTabs() {
   const { t } = useTranslation();
   const child = useSelectedChild();
+  useOpenPendingInvite();
   const todayTitle = child && isParent(child) ? t('common.tabs.feed') : t('common.tabs.today');
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
