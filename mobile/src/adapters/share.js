@@ -5,6 +5,9 @@ import { Share } from 'react-native';
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#\p{Cc}]/gu;
 
+// In points. Android takes its margins from the document's @page rule.
+const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
 /**
  * The receiving app may read a file after the share sheet closes, so the previous file is deleted
  * only when the next one is shared.
@@ -29,7 +32,7 @@ export const share = {
   },
 
   async sharePdf({ fileName, html }) {
-    const { uri } = await printToFileAsync({ html });
+    const { uri } = await printToFileAsync({ html, margins: IOS_PAGE_MARGINS });
     const file = prepareSharedFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
