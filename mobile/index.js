@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import { defineBackgroundDelivery } from './src/adapters/backgroundDelivery';
 import { phoneAdapters } from './src/adapters/phoneAdapters';
 import { App } from './src/App';
 
@@ -7,4 +8,5 @@ function PhoneApp() {
   return <App adapters={phoneAdapters} />;
 }
 
+defineBackgroundDelivery(phoneAdapters);
 registerRootComponent(PhoneApp);

@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { DevicesScreen } from '../screens/Devices/DevicesScreen';
 import { JoinCircleScreen } from '../screens/JoinCircle/JoinCircleScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewInviteScreen } from '../screens/NewInvite/NewInviteScreen';
+import { PasskeysScreen } from '../screens/Passkeys/PasskeysScreen';
 import { DiaryTabs } from './DiaryTabs';
 
 const Stack = createNativeStackNavigator();
@@ -14,6 +17,9 @@ export function DiaryStack() {
       <Stack.Screen name="JoinCircle" component={JoinCircleScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="NewInvite" component={NewInviteScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,6 +11,7 @@ import { useSession } from '../hooks/useSession';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { DisplayNameScreen } from '../screens/DisplayName/DisplayNameScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { AccountListeners } from './AccountListeners';
 import { DiaryStack } from './DiaryStack';
 import { NavigationRoot } from './NavigationRoot';
 
@@ -44,6 +45,7 @@ function Diary() {
   return (
     <NavigationRoot>
       <DiaryStack />
+      <AccountListeners />
     </NavigationRoot>
   );
 }
