@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 
+import common from '../src/i18n/en/common.json';
 import entry from '../src/i18n/en/entry.json';
 import format from '../src/i18n/en/format.json';
 import patterns from '../src/i18n/en/patterns.json';
@@ -9,7 +10,7 @@ import { createFormat } from '../src/i18n/format';
 const i18n = createInstance();
 i18n.init({
   lng: 'en',
-  resources: { en: { translation: { entry, format, patterns, report } } },
+  resources: { en: { translation: { common, entry, format, patterns, report } } },
   interpolation: { escapeValue: false },
 });
 

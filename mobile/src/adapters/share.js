@@ -3,7 +3,15 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { REPORT_PAGE_MARGIN } from '../theme/reportStyles';
+
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|%#\p{Cc}]/gu;
+const IOS_PAGE_MARGINS = {
+  top: REPORT_PAGE_MARGIN,
+  right: REPORT_PAGE_MARGIN,
+  bottom: REPORT_PAGE_MARGIN,
+  left: REPORT_PAGE_MARGIN,
+};
 
 // In points. Android takes its margins from the document's @page rule.
 const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };

@@ -70,13 +70,14 @@ export function buildPatternDays(entries, range, now) {
  * Returns one chart's values. A day with nothing logged for `metric` is null, not zero. The average
  * leaves out those days and today, and is null if no day remains.
  * @param {'sleepMs' | 'feedCount' | 'bottleMl' | 'diaperCount'} metric
- * @returns {{values: (number | null)[], average: number | null}}
+ * @returns {{values: (number | null)[], average: number | null, averageDayCount: number}}
  */
 export function buildSeries(days, metric) {
   const values = days.map((day) => day.totals[metric] || null);
   const completeValues = values.filter((value, index) => value !== null && !days[index].isToday);
   const sum = completeValues.reduce((total, value) => total + value, 0);
-  return { values, average: completeValues.length > 0 ? sum / completeValues.length : null };
+  const averageDayCount = completeValues.length;
+  return { values, average: averageDayCount > 0 ? sum / averageDayCount : null, averageDayCount };
 }
 
 /**

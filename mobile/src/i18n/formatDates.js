@@ -1,4 +1,5 @@
 import { isSameYear } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 
 import { getDayOffset, parseDateKey } from '../domain/days';
 
@@ -35,6 +36,19 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
     return /^\d+$/.test(hourText) || uses24HourClock ? formatTime(time) : hourText.toLowerCase();
   }
 
+  /** @param {number} dayFraction A position on the 24-hour clock face, from 0 to 1. */
+  function formatClockFraction(dayFraction) {
+    return formatTime(new Date(2000, 0, 1, 0, Math.round(dayFraction * minutesInDay)));
+  }
+
+  /** Names the first and last day of `range`, with years unless both are in the year of `now`. */
+  function formatDateRange(range, now) {
+    const times = [range.start, range.end - 1];
+    const isThisYear = now != null && times.every((time) => isSameYear(time, now));
+    const [start, end] = times.map(isThisYear ? formatMonthDay : formatDate);
+    return start === end ? start : t('format.range', { start, end });
+  }
+
   function formatDay(time, now) {
     const dayOffset = getDayOffset(time, now);
     if (dayOffset === 0) return t('format.today');
@@ -61,6 +75,8 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
   return {
     formatTime,
     formatHour,
+    formatClockFraction,
+    formatDateRange,
     formatDay,
     formatDayTime,
     formatTimeRange,

@@ -6,6 +6,7 @@ import { JoinCircleScreen } from '../screens/JoinCircle/JoinCircleScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewInviteScreen } from '../screens/NewInvite/NewInviteScreen';
 import { PasskeysScreen } from '../screens/Passkeys/PasskeysScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
 import { DiaryTabs } from './DiaryTabs';
 
 const Stack = createNativeStackNavigator();
@@ -20,6 +21,7 @@ export function DiaryStack() {
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
     </Stack.Navigator>
   );
 }

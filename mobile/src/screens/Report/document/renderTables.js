@@ -1,0 +1,114 @@
+import { hasTotals, mergeEmptyDays, summarizeDoses } from '../../../domain/report';
+import { html } from './html';
+
+export const NO_VALUE = '–';
+
+function renderTable(className, headings, rows) {
+  return html`<table class="${className}">
+    <thead>
+      <tr>
+        ${headings.map((heading) => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
+}
+
+function renderRow(cells) {
+  return html`<tr>
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+function renderDoseSummary({ lastDose, count }, { t, format }) {
+  const details = format.joinDetails([
+    t('report.doseCount', { count }),
+    t('report.document.lastDose', { date: format.formatDate(lastDose.givenAt) }),
+  ]);
+  return html`<li>
+    <strong><bdi>${lastDose.name}</bdi></strong> <span class="muted">${details}</span>
+  </li>`;
+}
+
+function renderDoseRow(dose, { t, format, getAuthorName }) {
+  const name = getAuthorName(dose.record);
+  // A home note's text is addressed to the caregiver and is often not about the dose.
+  const text = dose.isAtHome ? null : dose.record.data.text;
+  return renderRow([
+    format.formatDate(dose.givenAt),
+    format.formatTime(dose.givenAt),
+    [dose.name, text && html`<div class="muted user-text">${text}</div>`],
+    dose.dose || NO_VALUE,
+    dose.isAtHome ? t('report.document.atHome', { name }) : name,
+  ]);
+}
+
+export function renderMedicines(doses, context) {
+  const { t } = context;
+  const headings = ['day', 'time', 'medicine', 'dose', 'givenBy'].map((column) =>
+    t(`report.document.column.${column}`),
+  );
+  const content =
+    doses.length === 0
+      ? html`<p class="muted">${t('report.noDoses')}</p>`
+      : [
+          html`<ul>
+            ${summarizeDoses(doses).map((summary) => renderDoseSummary(summary, context))}
+          </ul>`,
+          renderTable(
+            'doses',
+            headings,
+            doses.map((dose) => renderDoseRow(dose, context)),
+          ),
+        ];
+  return html`<section>
+    <h2>${t('report.medicines')}</h2>
+    ${content}
+  </section>`;
+}
+
+function renderTotalsRow(day, charts, { t, format }) {
+  if (!hasTotals(day)) {
+    const text = t('patterns.dayValue', {
+      day: format.formatDateRange(day),
+      value: t('patterns.nothingLogged'),
+    });
+    return html`<tr>
+      <td class="muted" colspan="7">${text}</td>
+    </tr>`;
+  }
+  const { totals } = day;
+  const dayText = format.formatShortDay(day.start);
+  return renderRow([
+    day.isToday ? t('report.document.daySoFar', { day: dayText }) : dayText,
+    ...charts.map(({ totalKey, formatValue }) =>
+      totals[totalKey] > 0 ? formatValue(totals[totalKey]) : NO_VALUE,
+    ),
+    ...[totals.wetCount, totals.dirtyCount].map((count) =>
+      totals.diaperCount > 0 ? count : NO_VALUE,
+    ),
+  ]);
+}
+
+export function renderDailyTotals(days, charts, context) {
+  const { t } = context;
+  const headings = [
+    t('report.document.column.day'),
+    ...charts.map((chart) => chart.title),
+    t('report.document.column.wet'),
+    t('report.document.column.dirty'),
+  ];
+  const content = days.some(hasTotals)
+    ? renderTable(
+        'totals',
+        headings,
+        mergeEmptyDays(days).map((day) => renderTotalsRow(day, charts, context)),
+      )
+    : html`<p class="muted">${t('report.noTotals')}</p>`;
+  return html`<section>
+    <h2>${t('report.dailyTotals')}</h2>
+    ${content}
+  </section>`;
+}
