@@ -14,6 +14,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 // FlashList's own jestSetup refers to an export that the package lacks; only layout needs a mock.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

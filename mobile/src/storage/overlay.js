@@ -82,8 +82,9 @@ async function listSettledRecords(connection, childId, source, parameters) {
 const SELECT_LATER_SLEEPS = `
   SELECT kind, body FROM settled_records
   WHERE child_id = $childId AND type = 'sleep' AND occurred_at >= $since
-  UNION
-  SELECT kind, body FROM settled_records WHERE child_id = $childId AND ended_at > $since`;
+  UNION ALL
+  SELECT kind, body FROM settled_records
+  WHERE child_id = $childId AND ended_at > $since AND +occurred_at < $since`;
 
 /** Whether a sleep is open depends on later sleeps, which the query may not have selected. */
 async function resolveOpenSleeps(connection, childId, entries) {

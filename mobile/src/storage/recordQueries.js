@@ -1,5 +1,5 @@
 // Each query reads a bounded number of rows through an index, however long the history is.
-// `scope` is `{userId, childId}`.
+// A unary plus keeps SQLite from choosing the index of that column. `scope` is `{userId, childId}`.
 
 import { isInRange, toDateKey } from '../domain/days';
 import { getLastDoses } from '../domain/medicine';
