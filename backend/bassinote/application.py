@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from starlette.middleware import Middleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.routing import WebSocketRoute
 
 from bassinote import limits
 from bassinote.clock import Clock, get_system_time
@@ -54,5 +55,5 @@ def create_app(
     app.state.throttle = RequestThrottle(settings.user_requests_per_minute)
     register_error_handlers(app)
     app.include_router(api_router)
-    app.router.add_websocket_route(SOCKET_PATH, create_socket_app(app.state.runtime))
+    app.routes.append(WebSocketRoute(SOCKET_PATH, create_socket_app(app.state.runtime)))
     return app

@@ -11,7 +11,7 @@ from bassinote.routes.api import api_router
 
 
 def build_openapi_document() -> dict[str, Any]:
-    app = FastAPI(title="Bassinote API", version="1.0.0", separate_input_output_schemas=False)
+    app = FastAPI(title="Bassinote API", version="1.0.0")
     app.include_router(api_router)
     published_limits = {
         to_camel(name.lower()): value for name, value in vars(limits).items() if name.isupper()

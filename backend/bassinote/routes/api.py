@@ -2,7 +2,21 @@
 
 from fastapi import APIRouter
 
-from bassinote.routes import auth, children, circles, health, me
+from bassinote.routes import (
+    auth,
+    children,
+    circles,
+    entries,
+    health,
+    home_notes,
+    imports,
+    invites,
+    me,
+    members,
+    rooms,
+    shifts,
+    sync,
+)
 from bassinote.schemas.base import ErrorReply
 
 api_router = APIRouter(
@@ -17,3 +31,11 @@ api_router.include_router(auth.router)
 api_router.include_router(me.router)
 api_router.include_router(circles.router)
 api_router.include_router(children.router)
+api_router.include_router(entries.router)
+api_router.include_router(sync.router)
+api_router.include_router(shifts.router)
+api_router.include_router(home_notes.router)
+api_router.include_router(imports.router)
+api_router.include_router(rooms.router)
+api_router.include_router(invites.router)
+api_router.include_router(members.router)

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from enum import Enum, auto
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import Select, Table, bindparam, exists, or_, select
 
 from bassinote.context import Context, UserContext
 from bassinote.errors import NoAccessError, RoleForbiddenError
@@ -80,8 +80,8 @@ def get_strongest_role(roles: Iterable[str]) -> Role | None:
 
 def group_strongest_roles(id_role_pairs: Iterable[tuple[UUID, str]]) -> dict[UUID, Role]:
     roles_by_id = defaultdict(list)
-    for key, role in id_role_pairs:
-        roles_by_id[key].append(role)
+    for key, role_name in id_role_pairs:
+        roles_by_id[key].append(role_name)
     return {key: role for key, roles in roles_by_id.items() if (role := get_strongest_role(roles))}
 
 
@@ -125,9 +125,27 @@ def get_roles_by_circle_id(context: Context, user_id: UUID) -> dict[UUID, Role]:
     return group_strongest_roles((row.circle_id, row.role) for row in rows)
 
 
+def get_circle_role(context: UserContext, circle_id: UUID) -> Role | None:
+    return get_roles_by_circle_id(context, context.user_id).get(circle_id)
+
+
 def require_circle_owner(context: UserContext, circle_id: UUID) -> None:
-    role = get_roles_by_circle_id(context, context.user_id).get(circle_id)
-    require_permission(role, Permission.MANAGE)
+    require_permission(get_circle_role(context, circle_id), Permission.MANAGE)
+
+
+def select_owner_ids(circle_id: UUID) -> Select[UUID]:
+    return select(memberships.c.user_id).where(
+        memberships.c.circle_id == circle_id, memberships.c.role == Role.OWNER
+    )
+
+
+def get_circle_id(context: Context, table: Table, row_id: UUID) -> UUID:
+    """Return the circle of a row of `table`, without authorizing, or raise NoAccessError."""
+    statement = select(table.c.circle_id).where(table.c.id == row_id)
+    circle_id: UUID | None = context.connection.scalar(statement)
+    if circle_id is None:
+        raise NoAccessError
+    return circle_id
 
 
 def lock_circle(context: Context, circle_id: UUID) -> None:

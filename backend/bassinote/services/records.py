@@ -8,7 +8,7 @@ from sqlalchemy import Table, bindparam, insert, or_, select, update
 
 from bassinote.context import Context, UserContext
 from bassinote.database import AnyRow
-from bassinote.errors import ClientIdConflictError, NoAccessError
+from bassinote.errors import ClientIdConflictError, NoAccessError, RoleForbiddenError
 from bassinote.models import Role
 from bassinote.schemas.base import ReplyModel
 from bassinote.services.access import Permission
@@ -81,6 +81,15 @@ class RecordStore(Generic[Reply]):
         updated_row = context.connection.execute(self._update, parameters).one()
         change = "deleted" if "deleted_at" in values else "updated"
         return self._emit_change(context, updated_row, change)
+
+    def acknowledge(self, context: UserContext, row: AnyRow, sender_id: UUID) -> Reply:
+        """Record the first caregiver other than the sender who has read a handoff or home note."""
+        if sender_id == context.user_id:
+            raise RoleForbiddenError("The sender of a note cannot acknowledge it.")
+        if row.acknowledged_at is not None:
+            return self.reply_model.model_validate(row)
+        values = {"acknowledged_by": context.user_id, "acknowledged_at": context.now}
+        return self.update(context, row, values)
 
     def _emit_change(self, context: Context, row: AnyRow, change: str) -> Reply:
         reply = self.reply_model.model_validate(row)
