@@ -14,7 +14,7 @@ const LINKED_NOTES_LINE_COUNT = 3;
  * A child's allergies, always in full, and safety notes. With `onPress`, which opens the profile,
  * long notes are cut short. Renders nothing for a child with neither.
  */
-export function SafetyBanner({ child, onPress }) {
+export function SafetyBanner({ child, onPress, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatList } = useFormat();
@@ -23,7 +23,7 @@ export function SafetyBanner({ child, onPress }) {
 
   const Container = onPress ? Touchable : View;
   return (
-    <Container style={styles.banner} {...(onPress && { onPress })}>
+    <Container style={[styles.banner, style]} {...(onPress && { onPress })}>
       <Icon name={SAFETY_ICON} color="safety" />
       <View style={styles.text}>
         <Typography variant="rowTitle" color="safety">

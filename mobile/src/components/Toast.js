@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 
 import { useIsCompact } from '../hooks/useIsCompact';
@@ -12,6 +13,7 @@ import { Typography } from './Typography';
 
 const PLAIN_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
+const TAP_GUARD_MS = 600;
 
 /**
  * Shows `message` above the tab bar and announces it.
@@ -41,13 +43,20 @@ function runAction(action) {
   action.onPress();
 }
 
-function ToastCard({
-  message,
-  icon = 'checkmark-circle',
-  isError,
-  primaryAction,
-  secondaryAction,
-}) {
+/** The toast appears where a tile just was, so a double tap would otherwise land on Undo. */
+function TapGuard({ toast }) {
+  const [releasedToast, setReleasedToast] = useState(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setReleasedToast(toast), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return releasedToast === toast ? null : (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+}
+
+function ToastCard({ toast }) {
+  const { message, icon = 'checkmark-circle', isError, primaryAction, secondaryAction } = toast;
   const styles = useStyles();
   const isStacked = useIsCompact() && !!primaryAction && !!secondaryAction;
   return (
@@ -75,6 +84,7 @@ function ToastCard({
             />
           )}
         </View>
+        <TapGuard toast={toast} />
       </View>
     </View>
   );
@@ -82,7 +92,7 @@ function ToastCard({
 
 const toastConfig = {
   // The library keeps a hidden toast mounted, where a screen reader would still reach its actions.
-  message: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null),
+  message: ({ isVisible, props }) => (isVisible ? <ToastCard toast={props} /> : null),
 };
 
 export function ToastHost() {

@@ -13,6 +13,7 @@ import { DisplayNameScreen } from '../screens/DisplayName/DisplayNameScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { AccountListeners } from './AccountListeners';
 import { DiaryStack } from './DiaryStack';
+import { LogSheetHost } from './LogSheetHost';
 import { NavigationRoot } from './NavigationRoot';
 
 const signedOutQueryClient = new QueryClient({
@@ -45,6 +46,7 @@ function Diary() {
   return (
     <NavigationRoot>
       <DiaryStack />
+      <LogSheetHost />
       <AccountListeners />
     </NavigationRoot>
   );

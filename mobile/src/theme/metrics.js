@@ -23,4 +23,4 @@ export const sizes = {
 
 export const opacities = { pressed: 0.8, disabled: 0.5 };
 
-export const motion = { pressScale: 0.97, fastMs: 120, normalMs: 240 };
+export const motion = { pressScale: 0.97, fastMs: 120, normalMs: 240, slowMs: 400 };

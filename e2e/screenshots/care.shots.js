@@ -1,0 +1,36 @@
+import { expect, test } from '../support/fixtures';
+import { getRows, openTodayTab } from '../support/today';
+
+test('shifts and handoffs', async ({ demo, openDevice }) => {
+  const ownerDevice = await openDevice(demo.owner);
+  const { page } = ownerDevice;
+  await openTodayTab(page);
+  await page.getByRole('button', { name: 'Hand off' }).click();
+  await page.getByRole('textbox', { name: /next caregiver/ }).fill('Bottle in fridge');
+  await ownerDevice.capture('care/end-shift', { narrow: true });
+  await page.getByRole('button', { name: 'Hand off' }).click();
+
+  const helperDevice = await openDevice(demo.helper);
+  await openTodayTab(helperDevice.page);
+  await expect(helperDevice.page.getByRole('button', { name: 'Got it' }).first()).toBeVisible();
+  await helperDevice.capture('care/pinned-note', { narrow: true });
+  await getRows(helperDevice.page, 'Handoff').first().click();
+  await helperDevice.capture('care/handoff', { narrow: true });
+  await helperDevice.page.getByRole('button', { name: 'Back' }).click();
+  await helperDevice.page.getByRole('button', { name: 'Start a shift' }).click();
+  await helperDevice.capture('care/start-shift');
+});
+
+test('a note from home', async ({ demo, openDevice }) => {
+  const device = await openDevice(demo.parent);
+  const { page } = device;
+  await openTodayTab(page);
+  await page.getByRole('button', { name: 'Leave a note from home' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Short night, a tooth is coming.');
+  await page.getByRole('checkbox', { name: 'I gave a medicine' }).click();
+  await page.getByRole('radio', { name: 'Paracetamol' }).click();
+  await device.capture('care/new-home-note', { narrow: true });
+  await page.getByRole('button', { name: 'Leave note' }).click();
+  await getRows(page, 'Note from home').first().click();
+  await device.capture('care/home-note');
+});

@@ -1,0 +1,46 @@
+import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { applyOpacity, createUseStyles, entryIcons, useTheme } from '../../theme';
+import { diarySizes } from '../../theme/diarySizes';
+
+const BORDER_OPACITY = 0.35;
+
+/** `detail` states what one tap saves. */
+export function LogTile({ type, icon = entryIcons[type], title, detail, onPress }) {
+  const styles = useStyles();
+  const color = useTheme().colors[type];
+  return (
+    <Touchable
+      aria-label={`${title}, ${detail}`}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        { backgroundColor: applyOpacity(color), borderColor: applyOpacity(color, BORDER_OPACITY) },
+      ]}
+    >
+      <Icon name={icon} color={type} size="xl" style={styles.icon} />
+      <Typography variant="cardTitle" align="center">
+        {title}
+      </Typography>
+      <Typography variant="secondary" color={type} align="center" isTabular>
+        {detail}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const useStyles = createUseStyles(({ radii, sizes, spacing }) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minHeight: diarySizes.logTileHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    borderWidth: sizes.border,
+  },
+  icon: { marginBottom: spacing.xs },
+}));
