@@ -85,6 +85,12 @@ class LastOwnerError(ApiError):
     default_message = "The operation would leave a circle without an owner."
 
 
+class AlreadyMemberError(ApiError):
+    status_code = 409
+    code = "already_member"
+    default_message = "The user already has the access that the invite grants. It stays unused."
+
+
 class LimitReachedError(ApiError):
     status_code = 409
     code = "limit_reached"

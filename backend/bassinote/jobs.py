@@ -6,11 +6,17 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from bassinote.context import Context
-from bassinote.models import passkey_challenges, rate_limit_counters, sessions, sign_in_codes
+from bassinote.models import (
+    invites,
+    passkey_challenges,
+    rate_limit_counters,
+    sessions,
+    sign_in_codes,
+)
 from bassinote.realtime.connections import disconnect_ended_sessions
 from bassinote.runtime import Runtime
 
-EXPIRING_TABLES = (sign_in_codes, passkey_challenges, rate_limit_counters, sessions)
+EXPIRING_TABLES = (sign_in_codes, passkey_challenges, rate_limit_counters, sessions, invites)
 
 
 def delete_expired_rows(context: Context) -> None:

@@ -22,6 +22,7 @@ from bassinote.models.diary import (
 )
 from bassinote.models.operations import rate_limit_counters, sync_state
 from bassinote.models.sharing import (
+    InviteState,
     Role,
     child_authors,
     children,
@@ -35,6 +36,7 @@ from bassinote.models.sharing import (
 
 __all__ = [
     "EntryType",
+    "InviteState",
     "Role",
     "child_authors",
     "children",

@@ -33,6 +33,14 @@ class Role(StrEnum):
     PARENT = "parent"
 
 
+class InviteState(StrEnum):
+    """Expiry is not stored as a state: it follows from `expires_at`."""
+
+    OPEN = "open"
+    USED = "used"
+    REVOKED = "revoked"
+
+
 PARENT_SCOPE_CHECK = "NOT (role = 'parent' AND has_all_children)"
 
 circles = Table(
@@ -112,7 +120,7 @@ invites = Table(
     define_parent_key("circle_id", "circles.id", index=True),
     Column("role", Text, nullable=False),
     Column("has_all_children", Boolean, nullable=False),
-    Column("state", Text, nullable=False, default="open"),
+    Column("state", Text, nullable=False, default=InviteState.OPEN),
     define_user_key("created_by"),
     define_user_key("used_by", nullable=True),
     Column("created_at", UtcDateTime, nullable=False),

@@ -17,6 +17,10 @@ class CircleCreate(RequestModel):
     name: CircleName
 
 
+class CircleUpdate(RequestModel):
+    name: CircleName
+
+
 class Circle(ReplyModel):
     id: UUID
     name: str

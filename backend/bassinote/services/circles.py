@@ -1,16 +1,27 @@
-"""Creating circles and adding memberships to them."""
+"""Circles, and adding memberships to them."""
 
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
+from sqlalchemy import delete, insert, update
 
 from bassinote import limits
 from bassinote.context import Context, UserContext
 from bassinote.errors import LimitReachedError
 from bassinote.models import Role, circles, membership_children, memberships
-from bassinote.schemas.circles import Circle, CircleCreate
+from bassinote.schemas.circles import Circle, CircleCreate, CircleUpdate
 from bassinote.services import access, events
+from bassinote.services.access_changes import track_access_changes
+
+
+def insert_membership_children(
+    context: Context, membership_id: UUID, child_ids: Collection[UUID]
+) -> None:
+    if child_ids:
+        context.connection.execute(
+            insert(membership_children),
+            [{"membership_id": membership_id, "child_id": child_id} for child_id in set(child_ids)],
+        )
 
 
 def insert_membership(
@@ -28,11 +39,7 @@ def insert_membership(
             created_at=context.now,
         )
     )
-    if child_ids:
-        context.connection.execute(
-            insert(membership_children),
-            [{"membership_id": membership_id, "child_id": child_id} for child_id in set(child_ids)],
-        )
+    insert_membership_children(context, membership_id, child_ids)
     return membership_id
 
 
@@ -48,3 +55,20 @@ def create_circle(context: UserContext, request: CircleCreate) -> Circle:
     insert_membership(context, circle.id, context.user_id, Role.OWNER, [])
     events.emit_circles_changed(context, [context.user_id])
     return circle
+
+
+def rename_circle(context: UserContext, circle_id: UUID, request: CircleUpdate) -> Circle:
+    access.lock_circle(context, circle_id)
+    access.require_circle_owner(context, circle_id)
+    context.connection.execute(
+        update(circles).where(circles.c.id == circle_id).values(name=request.name)
+    )
+    events.emit_circles_changed_for_circle(context, circle_id)
+    return Circle(id=circle_id, name=request.name, role=Role.OWNER)
+
+
+def delete_circle(context: UserContext, circle_id: UUID) -> None:
+    """The foreign keys cascade to its rooms, children, diaries, memberships and invites."""
+    with track_access_changes(context, circle_id):
+        access.require_circle_owner(context, circle_id)
+        context.connection.execute(delete(circles).where(circles.c.id == circle_id))
