@@ -1,0 +1,102 @@
+"""Reads a CSV file and recognises its source by its header."""
+
+import csv
+import io
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import islice
+
+from bassinote.importers.dates import DateOrder, infer_date_order
+from bassinote.importers.errors import (
+    MalformedCsvError,
+    NotUtf8Error,
+    TooManyRowsError,
+    UnknownFormatError,
+)
+from bassinote.importers.row import Row, normalize_name
+from bassinote.importers.source import Source
+from bassinote.limits import IMPORT_MAX_ROWS
+
+DELIMITERS = (",", ";", "\t", "|")
+# A spreadsheet can leave title and empty rows above the header.
+HEADER_SEARCH_LINE_COUNT = 50
+HEADER_MAX_LENGTH = 10_000
+
+
+@dataclass(frozen=True)
+class Header:
+    source: Source
+    line_number: int
+    delimiter: str
+    columns: list[str]
+
+
+@dataclass(frozen=True)
+class Table:
+    source: Source
+    column_count: int
+    rows: list[Row]
+
+
+def read_table(content: bytes, sources: Sequence[Source], date_order: DateOrder | None) -> Table:
+    """Read the data rows. `date_order` applies only when the file's dates prove no order."""
+    try:
+        lines = io.StringIO(content.decode("utf-8-sig"), newline="")
+    except UnicodeDecodeError as error:
+        raise NotUtf8Error from error
+
+    header = _find_header(lines, sources)
+    records = list(islice(_iterate_records(lines, header), IMPORT_MAX_ROWS + 1))
+    check_row_count(len(records))
+
+    column_indexes = {name: index for index, name in reversed(list(enumerate(header.columns)))}
+    date_columns = {normalize_name(column) for column in header.source.date_columns}
+    date_indexes = [index for name, index in column_indexes.items() if name in date_columns]
+    inferred_order = infer_date_order(
+        cells[index].strip() for _, cells in records for index in date_indexes if index < len(cells)
+    )
+    rows = [
+        Row(line_number, cells, column_indexes, inferred_order or date_order)
+        for line_number, cells in records
+    ]
+    return Table(header.source, len(header.columns), rows)
+
+
+def check_row_count(row_count: int) -> None:
+    if row_count > IMPORT_MAX_ROWS:
+        raise TooManyRowsError(IMPORT_MAX_ROWS)
+
+
+def _find_header(lines: Iterator[str], sources: Sequence[Source]) -> Header:
+    for line_number, line in enumerate(islice(lines, HEADER_SEARCH_LINE_COUNT), start=1):
+        for delimiter in DELIMITERS:
+            cells = next(
+                csv.reader([line[:HEADER_MAX_LENGTH]], delimiter=delimiter, skipinitialspace=True)
+            )
+            columns = [normalize_name(cell) for cell in cells]
+            for source in sources:
+                if all(normalize_name(column) in columns for column in source.required_columns):
+                    return Header(source, line_number, delimiter, columns)
+    raise UnknownFormatError
+
+
+def _iterate_records(lines: Iterator[str], header: Header) -> Iterator[tuple[int, list[str]]]:
+    """Yield each record with the line it starts on, without empty rows and repeated headers."""
+    # Without `strict`, an unclosed quote swallows every later row into one cell.
+    reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
+    line_number = header.line_number + 1
+    try:
+        for cells in reader:
+            if any(map(str.strip, cells)) and not _is_repeated_header(cells, header):
+                yield line_number, cells
+            line_number = header.line_number + reader.line_num + 1
+    except csv.Error as error:
+        raise MalformedCsvError(line_number) from error
+
+
+def _is_repeated_header(cells: list[str], header: Header) -> bool:
+    # A file joined from two exports has the second one's byte-order mark before its header.
+    return len(cells) > 2 and all(
+        normalize_name(cell.strip('\ufeff"')) == column
+        for cell, column in zip(cells, header.columns, strict=False)
+    )

@@ -1,0 +1,107 @@
+"""Passes a file's entries to the database as one JSON parameter.
+
+Binding them row by row would run Python for each row while the write lock is held, and every
+row would wait for the interpreter lock. This way the transaction is only the database's own work.
+"""
+
+import json
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Connection,
+    Subquery,
+    Text,
+    cast,
+    column,
+    exists,
+    func,
+    literal,
+    select,
+    type_coerce,
+)
+
+from bassinote.importers.parser import ParsedEntry
+from bassinote.models import entries, handoffs, home_notes
+from bassinote.models.base import UtcDateTime
+
+# The order of the values in each encoded row.
+ENCODED_COLUMNS = (
+    entries.c.id,
+    entries.c.client_id,
+    entries.c.import_key,
+    entries.c.type,
+    entries.c.occurred_at,
+    entries.c.ended_at,
+    entries.c.data,
+    entries.c.imported_author_name,
+)
+
+
+def encode_entries(parsed_entries: Sequence[ParsedEntry]) -> str:
+    # Ascending ids visit each page of their index once, which is much faster in a large database.
+    entry_ids = sorted(uuid4().hex for _ in parsed_entries)
+    client_ids = sorted(uuid4().hex for _ in parsed_entries)
+    rows = [
+        (
+            entry_id,
+            client_id,
+            entry.key.hex,
+            entry.values.type,
+            _encode_instant(entry.values.occurred_at),
+            _encode_instant(entry.values.ended_at),
+            json.dumps(entry.values.data),
+            entry.author_name,
+        )
+        for entry_id, client_id, entry in zip(entry_ids, client_ids, parsed_entries, strict=True)
+    ]
+    return json.dumps(rows, ensure_ascii=False)
+
+
+def select_new_rows(connection: Connection, child_id: UUID, encoded_entries: str) -> Subquery:
+    """Select the encoded rows that the child's diary lacks, with the names of ENCODED_COLUMNS."""
+    rows = _decode_rows(connection, encoded_entries)
+    key = rows.c.import_key
+    return (
+        select(rows)
+        .where(
+            # An imported entry that someone deleted keeps its key, so it does not come back.
+            ~exists().where(entries.c.child_id == child_id, entries.c.import_key == key),
+            # In Bassinote's own export, a record that was not imported has its id as its key.
+            ~exists().where(
+                entries.c.id == key, entries.c.child_id == child_id, entries.c.deleted_at.is_(None)
+            ),
+            ~exists().where(handoffs.c.id == key, handoffs.c.child_id == child_id),
+            ~exists().where(home_notes.c.id == key, home_notes.c.child_id == child_id),
+        )
+        .subquery("new_rows")
+    )
+
+
+def _encode_instant(instant: datetime | None) -> str | None:
+    """Return a UTC instant in the format in which SQLAlchemy stores one on SQLite."""
+    return instant.replace(tzinfo=None).isoformat(" ", "microseconds") if instant else None
+
+
+def _decode_rows(connection: Connection, encoded_entries: str) -> Subquery:
+    is_sqlite = connection.dialect.name == "sqlite"
+    document = literal(encoded_entries, Text)
+    elements = (
+        func.json_each(document) if is_sqlite else func.json_array_elements(cast(document, JSON))
+    )
+    row = elements.table_valued(column("value", JSON)).c.value
+
+    values: list[ColumnElement[Any]] = []
+    for index, target in enumerate(ENCODED_COLUMNS):
+        text = row[index].as_string()
+        if is_sqlite:
+            # SQLite stores all of these types as the text that they already are.
+            values.append(type_coerce(text, target.type).label(target.name))
+        else:
+            suffix = "Z" if isinstance(target.type, UtcDateTime) else ""
+            values.append(cast(text.concat(suffix), target.type).label(target.name))
+    return select(*values).subquery("file_rows")
