@@ -4,6 +4,7 @@ import { ChildFormScreen } from '../screens/ChildForm/ChildFormScreen';
 import { ChildProfileScreen } from '../screens/ChildProfile/ChildProfileScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { DevicesScreen } from '../screens/Devices/DevicesScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { JoinCircleScreen } from '../screens/JoinCircle/JoinCircleScreen';
 import { MembersScreen } from '../screens/Members/MembersScreen';
 import { NewInviteScreen } from '../screens/NewInvite/NewInviteScreen';
@@ -29,6 +30,7 @@ export function DiaryStack() {
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="StartShift" component={StartShiftScreen} />
       <Stack.Screen name="EndShift" component={EndShiftScreen} />
