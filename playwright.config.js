@@ -13,7 +13,8 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
