@@ -11,5 +11,12 @@ export function EraseDialog({ path, onErased, ...dialogProps }) {
   });
   // The callbacks of `mutate` don't run after an unmount, which the deletion itself can cause.
   const eraseResource = () => mutateAsync().then(onErased, ignoreRejection);
-  return <TypedConfirmationDialog {...dialogProps} isPending={isPending} error={error} onConfirm={eraseResource} />;
+  return (
+    <TypedConfirmationDialog
+      {...dialogProps}
+      isPending={isPending}
+      error={error}
+      onConfirm={eraseResource}
+    />
+  );
 }

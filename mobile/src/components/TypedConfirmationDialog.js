@@ -9,11 +9,25 @@ import { TextField } from './TextField';
 const CONFIRMATION_WORD = 'DELETE';
 
 /** Confirms an action that can't be undone, by having the user type a word. */
-export function TypedConfirmationDialog({ title, message, confirmLabel, isPending, error, onConfirm, onClose }) {
+export function TypedConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  isPending,
+  error,
+  onConfirm,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
   return (
-    <Dialog icon="trash-outline" isDestructive title={title} message={message} onClose={() => !isPending && onClose()}>
+    <Dialog
+      icon="trash-outline"
+      isDestructive
+      title={title}
+      message={message}
+      onClose={() => !isPending && onClose()}
+    >
       <TextField
         label={t('common.typeToConfirm', { word: CONFIRMATION_WORD })}
         value={typedText}
@@ -30,7 +44,12 @@ export function TypedConfirmationDialog({ title, message, confirmLabel, isPendin
         isLoading={isPending}
         onPress={onConfirm}
       />
-      <Button variant="secondary" label={t('common.cancel')} disabled={isPending} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        disabled={isPending}
+        onPress={onClose}
+      />
     </Dialog>
   );
 }
