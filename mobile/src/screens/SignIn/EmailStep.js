@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
 import { useArePasskeysAvailable, usePasskeySignIn, useRequestCode } from '../../hooks/useSignIn';
+import { useHasPendingInvite } from '../../navigation/inviteLink';
 import { useTheme } from '../../theme';
 import { BrandIntroduction } from './BrandIntroduction';
 
@@ -27,6 +28,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation();
   const { sizes } = useTheme();
   const isExpired = useSession((state) => state.isExpired);
+  const hasPendingInvite = useHasPendingInvite();
   const arePasskeysAvailable = useArePasskeysAvailable();
   const requestCode = useRequestCode();
   const passkeySignIn = usePasskeySignIn();
@@ -58,6 +60,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
     <Screen bottomOffset={sizes.control * 2}>
       <BrandIntroduction />
       {isExpired && <Notice icon="shield-checkmark-outline" message={t('signIn.sessionExpired')} />}
+      {hasPendingInvite && <Notice icon="key-outline" message={t('people.join.signInFirst')} />}
       <Card>
         <ErrorNotice error={requestError ?? passkeySignIn.error} />
         <FormTextField
