@@ -27,10 +27,9 @@ from bassinote.settings import Settings
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     await runtime.write(initialize_sync_epoch)
-    scheduler = create_scheduler(runtime)
-    scheduler.start()
+    app.state.scheduler.start()
     yield
-    scheduler.shutdown()
+    app.state.scheduler.shutdown()
     await runtime.close()
 
 
@@ -52,6 +51,7 @@ def create_app(
         ],
     )
     app.state.runtime = Runtime(settings, mail_sender, push_sender, clock)
+    app.state.scheduler = create_scheduler(app.state.runtime)
     app.state.throttle = RequestThrottle(settings.user_requests_per_minute)
     register_error_handlers(app)
     app.include_router(api_router)

@@ -67,6 +67,12 @@ class RoleForbiddenError(ApiError):
     default_message = "The user's role does not permit this operation."
 
 
+class PasskeysDisabledError(ApiError):
+    status_code = 404
+    code = "passkeys_disabled"
+    default_message = "The server's PASSKEY_* settings do not enable this."
+
+
 class ClientIdConflictError(ApiError):
     status_code = 409
     code = "client_id_conflict"

@@ -1,39 +1,39 @@
 """The production PushSender, which uses no vendor."""
 
-from uuid import UUID, uuid4
+from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import delete, insert
+from sqlalchemy import insert, select
 
-from bassinote.clock import format_instant
-from bassinote.context import Context, PushMessage, UserContext
+from bassinote.context import Context, PushMessage
+from bassinote.database import build_upsert
 from bassinote.models import devices, notifications
 from bassinote.services.events import emit_to_users
 
+NOTIFICATION_LIFETIME = timedelta(hours=24)
+
 
 class StoredPushSender:
-    """Stores each message and delivers it over the socket. The app fetches those it missed."""
+    """Announces a message on the socket, and keeps it for each device until that one has it."""
 
     def send(self, context: Context, user_id: UUID, message: PushMessage) -> None:
-        notification_id = uuid4()
-        context.connection.execute(
-            insert(notifications),
-            {"id": notification_id, "user_id": user_id, "created_at": context.now, **vars(message)},
-        )
-        payload = {
-            "id": str(notification_id),
-            "title": message.title,
-            "body": message.body,
-            "childId": str(message.child_id),
-            "createdAt": format_instant(context.now),
+        values = {
+            **vars(message),
+            "user_id": user_id,
+            "created_at": context.now,
+            "expires_at": context.now + NOTIFICATION_LIFETIME,
         }
+        session_ids = context.connection.scalars(
+            select(devices.c.session_id).where(devices.c.user_id == user_id)
+        ).all()
+        for session_id in session_ids:
+            context.connection.execute(insert(notifications), {**values, "session_id": session_id})
+        payload = {"title": message.title, "body": message.body, "childId": str(message.child_id)}
         emit_to_users(context, [user_id], "notification:created", payload)
 
-    def register_device(self, context: UserContext, user_id: UUID, token: str) -> None:
+    def register_device(self, context: Context, user_id: UUID, token: str) -> None:
+        """`token` is a session id, so a registration ends with its session."""
         context.connection.execute(
-            delete(devices).where(devices.c.session_id == context.session_id)
-        )
-        context.connection.execute(
-            insert(devices).values(
-                session_id=context.session_id, user_id=user_id, token=token, created_at=context.now
-            )
+            build_upsert(context.connection, devices).on_conflict_do_nothing(),
+            {"session_id": UUID(token), "user_id": user_id, "created_at": context.now},
         )

@@ -1,9 +1,23 @@
 """Server settings, read from the environment."""
 
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, Field, SecretStr, StringConstraints, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def split_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
+
+
+CommaSeparated = BeforeValidator(split_commas)
+DomainName = Annotated[
+    str, StringConstraints(strip_whitespace=True, to_lower=True, pattern=r"^[A-Za-z0-9.-]+$")
+]
+AppleAppId = Annotated[str, StringConstraints(pattern=r"^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$")]
+Sha256Fingerprint = Annotated[
+    str, StringConstraints(to_upper=True, pattern=r"^([0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}$")
+]
 
 
 class DatabaseSettings(BaseSettings):
@@ -25,6 +39,14 @@ class Settings(DatabaseSettings):
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_from: str = "Bassinote <no-reply@localhost>"
+
+    passkey_domain: DomainName | None = None
+    passkey_apple_app_id: AppleAppId | None = None
+    passkey_android_package: str = "app.bassinote.mobile"
+    passkey_android_cert_fingerprints: Annotated[
+        list[Sha256Fingerprint], NoDecode, CommaSeparated
+    ] = []
+    passkey_web_origins: Annotated[list[str], NoDecode, CommaSeparated] = []
 
 
 def load_settings() -> Settings:

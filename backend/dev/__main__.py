@@ -40,6 +40,8 @@ def create_dev_app(*, has_demo: bool) -> FastAPI:
         database_url=os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL,
         secret_key=SecretStr("development-only-key-never-used-in-production"),
         smtp_host="unused",
+        passkey_domain=os.environ.get("PASSKEY_DOMAIN") or "localhost",
+        passkey_web_origins=[preview_url] if (preview_url := os.environ.get("PREVIEW_URL")) else [],
     )
     upgrade_database(settings.database_url)
     mail_sender = PrintingMailSender()

@@ -78,6 +78,8 @@ def app(
 @pytest.fixture
 def server(app: FastAPI) -> Iterator[LiveServer]:
     with run_server(app) as live_server:
+        # Tests run the jobs themselves, so that none changes a table in the middle of a test.
+        app.state.scheduler.pause()
         yield live_server
 
 

@@ -1,13 +1,11 @@
 """What losing access does to a member's sockets, notifications, invites and shifts."""
 
-from uuid import UUID
-
-from sqlalchemy import Table, insert, select
+from sqlalchemy import Table, select
 
 from bassinote.database import Database
-from bassinote.models import notification_batches, notifications
+from bassinote.models import notification_events, notifications
 from tests.support.api import Actor, Api, Daycare, get_error, read_json
-from tests.support.clock import FakeClock
+from tests.support.notifications import FEED, opt_in, run_notification_job
 from tests.support.sharing import create_invite, get_membership_path, list_invites, redeem_code
 
 
@@ -64,19 +62,17 @@ def test_entries_stay_with_their_authors_name(daycare: Daycare) -> None:
 
 
 def test_notifications_about_lost_children_are_dropped(
-    daycare: Daycare, database: Database, clock: FakeClock
+    api: Api, daycare: Daycare, database: Database
 ) -> None:
-    with database.begin_write() as connection:
-        for child_id in (daycare.child_id, daycare.other_child_id):
-            keys = {"user_id": UUID(daycare.helper.id), "child_id": UUID(child_id)}
-            message = {"title": "Mila", "body": "A feed", "created_at": clock.now}
-            connection.execute(insert(notifications), keys | message)
-            connection.execute(insert(notification_batches), {**keys, "due_at": clock.now})
+    opt_in(daycare.helper, "feed")
+    for child_id in (daycare.child_id, daycare.other_child_id) * 2:
+        daycare.owner.create_entry(child_id, **FEED)
+    run_notification_job(api.server)
 
     change_membership(daycare, daycare.helper, "helper", [daycare.child_id])
 
     assert list_stored_child_ids(database, notifications) == [daycare.child_id]
-    assert list_stored_child_ids(database, notification_batches) == [daycare.child_id]
+    assert list_stored_child_ids(database, notification_events) == [daycare.child_id]
 
 
 def test_invites_of_a_removed_owner_are_cancelled(api: Api, daycare: Daycare) -> None:

@@ -2,7 +2,8 @@
 
 from bassinote.models.accounts import (
     devices,
-    notification_batches,
+    notification_events,
+    notification_windows,
     notifications,
     passkey_challenges,
     passkeys,
@@ -51,7 +52,8 @@ __all__ = [
     "membership_children",
     "memberships",
     "metadata",
-    "notification_batches",
+    "notification_events",
+    "notification_windows",
     "notifications",
     "passkey_challenges",
     "passkeys",

@@ -48,8 +48,7 @@ passkeys = Table(
     Column("credential_id", LargeBinary, nullable=False, unique=True),
     Column("public_key", LargeBinary, nullable=False),
     Column("sign_count", BigInteger, nullable=False),
-    Column("transports", JSON, nullable=False, default=list),
-    Column("name", Text),
+    Column("device_name", Text),
     Column("created_at", UtcDateTime, nullable=False),
     Column("last_used_at", UtcDateTime),
 )
@@ -69,28 +68,41 @@ devices = Table(
     metadata,
     define_parent_key("session_id", "sessions.id", primary_key=True),
     define_parent_key("user_id", "users.id", index=True),
-    Column("token", Text, nullable=False),
     Column("created_at", UtcDateTime, nullable=False),
 )
 
+# Sent, and waiting for one device to acknowledge it.
 notifications = Table(
     "notifications",
     metadata,
     define_id(),
+    define_parent_key("session_id", "devices.session_id", index=True),
     define_parent_key("user_id", "users.id"),
     define_parent_key("child_id", "children.id", index=True),
     Column("title", Text, nullable=False),
     Column("body", Text, nullable=False),
     Column("created_at", UtcDateTime, nullable=False),
-    Index(None, "user_id", "created_at"),
+    Column("expires_at", UtcDateTime, nullable=False),
 )
 
-notification_batches = Table(
-    "notification_batches",
+# Not sent yet: one row for each event and recipient.
+notification_events = Table(
+    "notification_events",
+    metadata,
+    Column("id", BigInteger().with_variant(Integer, "sqlite"), primary_key=True),
+    define_parent_key("user_id", "users.id"),
+    define_parent_key("child_id", "children.id"),
+    Column("kind", Text, nullable=False),
+    Column("entry_id", Uuid),
+    Column("created_at", UtcDateTime, nullable=False),
+    Index(None, "child_id", "user_id"),
+)
+
+notification_windows = Table(
+    "notification_windows",
     metadata,
     define_parent_key("user_id", "users.id", primary_key=True),
     define_parent_key("child_id", "children.id", primary_key=True, index=True),
-    Column("pending_events", JSON, nullable=False, default=list),
     # The earliest time at which this user may receive another notification about this child.
-    Column("due_at", UtcDateTime, nullable=False, index=True),
+    Column("ends_at", UtcDateTime, nullable=False),
 )

@@ -6,6 +6,7 @@ from bassinote.routes import (
     auth,
     children,
     circles,
+    devices,
     entries,
     health,
     home_notes,
@@ -13,6 +14,7 @@ from bassinote.routes import (
     invites,
     me,
     members,
+    passkeys,
     rooms,
     shifts,
     sync,
@@ -29,6 +31,8 @@ api_router = APIRouter(
 api_router.include_router(health.router)
 api_router.include_router(auth.router)
 api_router.include_router(me.router)
+api_router.include_router(passkeys.router)
+api_router.include_router(devices.router)
 api_router.include_router(circles.router)
 api_router.include_router(children.router)
 api_router.include_router(entries.router)

@@ -16,7 +16,8 @@ from bassinote.models import (
     invites,
     membership_children,
     memberships,
-    notification_batches,
+    notification_events,
+    notification_windows,
     notifications,
 )
 from bassinote.services import access, events
@@ -35,7 +36,7 @@ def get_member_grants(context: Context, circle_id: UUID) -> dict[UUID, dict[UUID
 
 
 def revoke_children(context: Context, user_id: UUID, child_ids: set[UUID]) -> None:
-    for table in (notification_batches, notifications):
+    for table in (notification_events, notification_windows, notifications):
         context.connection.execute(
             delete(table).where(table.c.user_id == user_id, table.c.child_id.in_(child_ids))
         )

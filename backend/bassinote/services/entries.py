@@ -18,6 +18,7 @@ from bassinote.services.log_times import (
     require_sleep_end,
     resolve_write_time,
 )
+from bassinote.services.notification_events import record_event
 from bassinote.services.revisions import begin_child_write
 from bassinote.services.sleeps import entry_store
 
@@ -58,6 +59,7 @@ def create_entry(context: UserContext, request: EntryCreate) -> tuple[Entry, boo
     entry = entry_store.insert(context, request.child_id, values)
     if entry.ended_at is not None:
         sleeps.mark_superseded_sleep(context, entry.child_id)
+    record_event(context, request.type, entry.child_id, entry.id)
     return entry, True
 
 

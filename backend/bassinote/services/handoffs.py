@@ -16,6 +16,7 @@ from bassinote.models import handoffs, shift_children
 from bassinote.schemas.handoffs import Handoff, HandoffCreate
 from bassinote.services import shifts
 from bassinote.services.access import Permission
+from bassinote.services.notification_events import EventKind, record_event
 from bassinote.services.records import RecordStore
 from bassinote.services.revisions import lock_child
 from bassinote.services.sleeps import find_sleep_start_at
@@ -79,6 +80,8 @@ def create_handoffs(context: UserContext, request: HandoffCreate) -> tuple[list[
         )
         for child_id in child_ids
     ]
+    for child_id in child_ids:
+        record_event(context, EventKind.HANDOFF, child_id, None)
     shifts.deactivate_shift_children(context, shift, child_ids, ended_at)
     return created_handoffs, True
 

@@ -17,6 +17,7 @@ from bassinote.models import EntryType, entries
 from bassinote.models.diary import OPEN_SLEEP_CONDITION
 from bassinote.schemas.entries import Entry
 from bassinote.services.access import Permission
+from bassinote.services.notification_events import EventKind, record_event
 from bassinote.services.records import RecordStore
 
 entry_store = RecordStore(entries, Entry, "entry")
@@ -123,5 +124,7 @@ def end_sleep(context: UserContext, entry_id: UUID, ended_at: datetime) -> Entry
     if row.ended_at is None or (ended_at < row.ended_at and not row.is_end_edited):
         values |= build_end_values(context, ended_at)
     entry = entry_store.update(context, row, values)
+    if row.ended_at is None:
+        record_event(context, EventKind.WAKE, row.child_id, row.id)
     mark_superseded_sleep(context, row.child_id)
     return entry

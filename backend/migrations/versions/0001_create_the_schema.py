@@ -115,8 +115,7 @@ def upgrade() -> None:
         sa.Column("credential_id", sa.LargeBinary(), nullable=False),
         sa.Column("public_key", sa.LargeBinary(), nullable=False),
         sa.Column("sign_count", sa.BigInteger(), nullable=False),
-        sa.Column("transports", sa.JSON(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -216,7 +215,6 @@ def upgrade() -> None:
         "devices",
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("token", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["session_id"], ["sessions.id"], name=op.f("fk_devices_session_id"), ondelete="CASCADE"
@@ -376,45 +374,78 @@ def upgrade() -> None:
         )
 
     op.create_table(
-        "notification_batches",
+        "notification_events",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("child_id", sa.Uuid(), nullable=False),
-        sa.Column("pending_events", sa.JSON(), nullable=False),
-        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("entry_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["child_id"],
             ["children.id"],
-            name=op.f("fk_notification_batches_child_id"),
+            name=op.f("fk_notification_events_child_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["user_id"],
             ["users.id"],
-            name=op.f("fk_notification_batches_user_id"),
+            name=op.f("fk_notification_events_user_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("user_id", "child_id", name=op.f("pk_notification_batches")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_events")),
     )
-    with op.batch_alter_table("notification_batches", schema=None) as batch_op:
+    with op.batch_alter_table("notification_events", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_notification_batches_child_id"), ["child_id"], unique=False
+            batch_op.f("ix_notification_events_child_id_user_id"),
+            ["child_id", "user_id"],
+            unique=False,
         )
+
+    op.create_table(
+        "notification_windows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("child_id", sa.Uuid(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["child_id"],
+            ["children.id"],
+            name=op.f("fk_notification_windows_child_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_windows_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "child_id", name=op.f("pk_notification_windows")),
+    )
+    with op.batch_alter_table("notification_windows", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_notification_batches_due_at"), ["due_at"], unique=False
+            batch_op.f("ix_notification_windows_child_id"), ["child_id"], unique=False
         )
 
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("child_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["child_id"],
             ["children.id"],
             name=op.f("fk_notifications_child_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["devices.session_id"],
+            name=op.f("fk_notifications_session_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -425,9 +456,7 @@ def upgrade() -> None:
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_notifications_child_id"), ["child_id"], unique=False)
         batch_op.create_index(
-            batch_op.f("ix_notifications_user_id_created_at"),
-            ["user_id", "created_at"],
-            unique=False,
+            batch_op.f("ix_notifications_session_id"), ["session_id"], unique=False
         )
 
     op.create_table(
@@ -562,15 +591,18 @@ def downgrade() -> None:
 
     op.drop_table("shift_children")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_notifications_user_id_created_at"))
+        batch_op.drop_index(batch_op.f("ix_notifications_session_id"))
         batch_op.drop_index(batch_op.f("ix_notifications_child_id"))
 
     op.drop_table("notifications")
-    with op.batch_alter_table("notification_batches", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_notification_batches_due_at"))
-        batch_op.drop_index(batch_op.f("ix_notification_batches_child_id"))
+    with op.batch_alter_table("notification_windows", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_notification_windows_child_id"))
 
-    op.drop_table("notification_batches")
+    op.drop_table("notification_windows")
+    with op.batch_alter_table("notification_events", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_notification_events_child_id_user_id"))
+
+    op.drop_table("notification_events")
     with op.batch_alter_table("membership_children", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_membership_children_child_id"))
 

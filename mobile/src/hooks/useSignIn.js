@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
 import { useApi } from './useApi';
@@ -55,5 +56,5 @@ export function useArePasskeysAvailable() {
     retry: false,
     refetchInterval: (query) => !query.state.data && METHODS_RETRY_INTERVAL_MS,
   });
-  return !!methods?.passkey;
+  return !!methods?.passkeyPlatforms.includes(Platform.OS);
 }
