@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { applyOpacity, createUseStyles, useTheme } from '../theme';
+import { createUseStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -13,9 +13,9 @@ export function Notice({
   ...viewProps
 }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { tints } = useTheme();
   return (
-    <View style={[styles.notice, { backgroundColor: applyOpacity(colors[color]) }]} {...viewProps}>
+    <View style={[styles.notice, { backgroundColor: tints[color] }]} {...viewProps}>
       <Icon name={icon} color={color} />
       <Typography variant="secondary" style={styles.message}>
         {message}

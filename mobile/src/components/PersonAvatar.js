@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { getInitials } from '../domain/names';
-import { applyOpacity, createUseStyles, useTheme } from '../theme';
+import { createUseStyles, useTheme } from '../theme';
 import { Typography } from './Typography';
 
 export function PersonAvatar({ name, size = 'sm' }) {
@@ -20,11 +20,11 @@ export function PersonAvatar({ name, size = 'sm' }) {
   );
 }
 
-const useStyles = createUseStyles(({ colors, radii }) => ({
+const useStyles = createUseStyles(({ radii, tints }) => ({
   avatar: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
-    backgroundColor: applyOpacity(colors.accent),
+    backgroundColor: tints.accent,
   },
 }));

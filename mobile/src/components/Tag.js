@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
-import { applyOpacity, createUseStyles, useTheme } from '../theme';
+import { createUseStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
 /** A small tinted label. Its text wraps and is never truncated. */
 export function Tag({ label, icon, color = 'accent', variant = 'caption', style }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { tints } = useTheme();
   return (
-    <View style={[styles.tag, { backgroundColor: applyOpacity(colors[color]) }, style]}>
+    <View style={[styles.tag, { backgroundColor: tints[color] }, style]}>
       {icon && <Icon name={icon} size="xs" color={color} />}
       <Typography variant={variant} color={color} isTabular>
         {label}

@@ -1,11 +1,12 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '../components/GradientFill';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
-import { applyOpacity, createUseStyles, maxFontScales } from '../theme';
+import { applyOpacity, createUseStyles, maxFontScales, useTheme } from '../theme';
 import { useBottomInset } from './useBottomClearance';
 
 const TAB_ICONS = { Rooms: 'grid', Today: 'today', Patterns: 'stats-chart', Settings: 'settings' };
@@ -39,7 +40,8 @@ function Tab({ icon, label, isSelected, onPress }) {
 export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bottom = useBottomInset();
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset();
 
   const openTab = (route) => {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -56,7 +58,11 @@ export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
   ));
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { paddingBottom }]}>
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0), colors.background, colors.background]}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
       <View role="tablist" style={styles.bar}>
         {tabs.slice(0, tabs.length / 2)}
         {onQuickLog && <View style={styles.actionGap} />}
@@ -76,16 +82,19 @@ export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
   );
 }
 
-const useStyles = createUseStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+const useStyles = createUseStyles(({ colors, radii, shadows, sizes, spacing, tints }) => ({
   frame: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.md,
     alignItems: 'center',
     // Holds the raised button inside the frame: Android ignores touches outside a parent's bounds.
     paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
@@ -105,7 +114,7 @@ const useStyles = createUseStyles(({ colors, radii, shadows, sizes, spacing }) =
     gap: spacing.xxs,
     borderRadius: radii.tile,
   },
-  selectedTab: { backgroundColor: applyOpacity(colors.primary) },
+  selectedTab: { backgroundColor: tints.primary },
   actionGap: { width: sizes.tabBarAction + spacing.xs },
   action: {
     position: 'absolute',

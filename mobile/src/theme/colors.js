@@ -84,10 +84,21 @@ export const gradients = {
   ],
 };
 
-export const TINT_OPACITY = 0.15;
+const TINT_OPACITY = 0.15;
 
 /** Returns the six-digit `hexColor` at `opacity`, from 0 to 1. */
 export function applyOpacity(hexColor, opacity = TINT_OPACITY) {
   const alpha = Math.round(opacity * 255);
   return hexColor + alpha.toString(16).padStart(2, '0');
 }
+
+function createTints(colors) {
+  const opaqueColors = Object.entries(colors).filter(([, color]) => color.startsWith('#'));
+  return Object.fromEntries(opaqueColors.map(([name, color]) => [name, applyOpacity(color)]));
+}
+
+/** The background behind an icon or text of each colour. */
+export const darkTints = createTints(darkColors);
+
+// The light theme's ambers are dark enough to read, and so would give a muddy tint.
+export const lightTints = createTints({ ...lightColors, mood: '#F59E0B', safety: '#FBBF24' });

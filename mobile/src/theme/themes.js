@@ -1,4 +1,4 @@
-import { darkColors, gradients, lightColors } from './colors';
+import { darkColors, darkTints, gradients, lightColors, lightTints } from './colors';
 import { motion, opacities, radii, sizes, spacing } from './metrics';
 import { typography } from './typography';
 
@@ -8,6 +8,7 @@ export const darkTheme = {
   ...tokens,
   isDark: true,
   colors: darkColors,
+  tints: darkTints,
   shadows: {
     card: {},
     floating: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.45)' },
@@ -19,6 +20,7 @@ export const lightTheme = {
   ...tokens,
   isDark: false,
   colors: lightColors,
+  tints: lightTints,
   shadows: {
     card: { boxShadow: '0 2px 8px rgba(76, 29, 149, 0.05)' },
     floating: { boxShadow: '0 8px 24px rgba(15, 23, 42, 0.16)' },

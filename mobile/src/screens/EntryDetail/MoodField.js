@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { MOOD_LEVELS } from '../../domain/entryDefaults';
-import { applyOpacity, createUseStyles, moodIcons } from '../../theme';
+import { createUseStyles, moodIcons } from '../../theme';
 
 export function MoodField({ control }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function MoodField({ control }) {
   );
 }
 
-const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createUseStyles(({ colors, radii, sizes, spacing, tints }) => ({
   faces: { flexDirection: 'row', gap: spacing.xs },
   face: {
     flex: 1,
@@ -49,5 +49,5 @@ const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
     borderWidth: sizes.border,
     borderColor: colors.transparent,
   },
-  selectedFace: { backgroundColor: applyOpacity(colors.mood), borderColor: colors.mood },
+  selectedFace: { backgroundColor: tints.mood, borderColor: colors.mood },
 }));

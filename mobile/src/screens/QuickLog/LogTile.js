@@ -4,19 +4,19 @@ import { Typography } from '../../components/Typography';
 import { applyOpacity, createUseStyles, entryIcons, useTheme } from '../../theme';
 import { diarySizes } from '../../theme/diarySizes';
 
-const BORDER_OPACITY = 0.35;
+const BORDER_OPACITY = 0.3;
 
 /** `detail` states what one tap saves. */
 export function LogTile({ type, icon = entryIcons[type], title, detail, onPress }) {
   const styles = useStyles();
-  const color = useTheme().colors[type];
+  const { colors, tints } = useTheme();
   return (
     <Touchable
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
       style={[
         styles.tile,
-        { backgroundColor: applyOpacity(color), borderColor: applyOpacity(color, BORDER_OPACITY) },
+        { backgroundColor: tints[type], borderColor: applyOpacity(colors[type], BORDER_OPACITY) },
       ]}
     >
       <Icon name={icon} color={type} size="xl" style={styles.icon} />

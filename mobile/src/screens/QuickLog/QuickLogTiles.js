@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -28,13 +27,11 @@ export function QuickLogTiles({ subjects, timeChoice }) {
   const save = useLocalSave({ isSingleUse: true });
   const { logEntries, logSleepEnds } = useEntryLogging();
   const { confirmSleepStart, startSleeps } = useSleepStart();
-  // What a tile saves is fixed when the sheet opens, so a live entry can't change it under a thumb.
-  const [initialSubjects] = useState(subjects);
 
   const isSingle = subjects.length === 1;
   const childId = subjects[0].child.id;
   // With several children there is no form to ask when a stale sleep ended.
-  const sleeps = initialSubjects
+  const sleeps = subjects
     .map(({ openSleep }) => openSleep)
     .filter((sleep) => sleep && (isSingle || !isStaleSleep(sleep, now)));
   const awakeSubjects = subjects.filter(({ child }) =>
@@ -47,7 +44,7 @@ export function QuickLogTiles({ subjects, timeChoice }) {
       closeLogSheet();
     });
   const createDrafts = (type) =>
-    initialSubjects.map(({ child, lastFeed }) => ({
+    subjects.map(({ child, lastFeed }) => ({
       childId: child.id,
       type,
       data: getDefaultData(type, lastFeed),

@@ -1,0 +1,131 @@
+import { test } from './support/diary';
+import { expect } from './support/fixtures';
+import { getRows, getStatusCard, logWithTile, openTodayTab } from './support/today';
+
+async function openAsMember({ backend, openDevice }, role, child, displayName) {
+  const device = await openDevice(await backend.createMember(role, [child], displayName));
+  await openTodayTab(device.page);
+  return device;
+}
+
+async function startShift(page) {
+  await getStatusCard(page).getByRole('button', { name: 'Start a shift' }).click();
+  await page.getByRole('button', { name: 'Start my shift' }).click();
+  await expect(getStatusCard(page).getByRole('button', { name: 'Hand off' })).toBeVisible();
+}
+
+async function handOff(page, note) {
+  await getStatusCard(page).getByRole('button', { name: 'Hand off' }).click();
+  await page.getByRole('textbox', { name: /next caregiver/ }).fill(note);
+  await page.getByRole('button', { name: 'Hand off' }).click();
+  await expect(getRows(page, 'Handoff')).toBeVisible();
+}
+
+test('acceptance 8: the next helper sees the note until acknowledged, and the 4 entries', async ({
+  backend,
+  openDevice,
+}) => {
+  const child = await backend.createChild(await backend.createAccount());
+  const { page: senderPage } = await openAsMember({ backend, openDevice }, 'helper', child, 'Dana');
+  const { page } = await openAsMember({ backend, openDevice }, 'helper', child, 'Sam');
+  await startShift(senderPage);
+  await expect(getStatusCard(page)).toContainText('Dana is on shift');
+  for (const title of ['Feed', 'Diaper', 'Mood', 'Sleep']) await logWithTile(senderPage, title);
+
+  await handOff(senderPage, 'Bottle in fridge');
+
+  const pinnedNote = page.getByRole('region', { name: /^From Dana/ });
+  await expect(pinnedNote).toContainText('Bottle in fridge');
+  await expect(senderPage.getByRole('button', { name: 'Got it' })).toHaveCount(0);
+  await getRows(page, 'Handoff').click();
+  await expect(page.getByText('4 entries')).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: 'During the shift' }).getByRole('button'),
+  ).toHaveCount(4);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await pinnedNote.getByRole('button', { name: 'Got it' }).click();
+  await expect(pinnedNote).toBeHidden();
+  await expect(getRows(senderPage, 'Handoff')).toContainText('Seen by Sam');
+});
+
+test('a whole shift made offline arrives after reconnecting', async ({
+  diary,
+  backend,
+  openDevice,
+}) => {
+  const helperDevice = await openAsMember({ backend, openDevice }, 'helper', diary.child, 'Dana');
+  await helperDevice.goOffline();
+  await startShift(helperDevice.page);
+  await logWithTile(helperDevice.page, 'Diaper');
+  await handOff(helperDevice.page, 'Spare clothes are in the bag');
+
+  await helperDevice.goOnline();
+
+  const pinnedNote = diary.page.getByRole('region', { name: /^From Dana/ });
+  await expect(pinnedNote).toContainText('Spare clothes are in the bag', { timeout: 30_000 });
+  await expect(getStatusCard(diary.page)).toContainText('Nobody is on shift');
+});
+
+test('an owner ends a forgotten shift', async ({ diary, backend, openDevice }) => {
+  const helperDevice = await openAsMember({ backend, openDevice }, 'helper', diary.child, 'Dana');
+  await startShift(helperDevice.page);
+
+  await diary.page.getByRole('button', { name: 'End Dana’s shift?' }).click();
+  await diary.page.getByRole('button', { name: 'End shift' }).click();
+
+  await expect(getStatusCard(helperDevice.page)).toContainText('Nobody is on shift');
+});
+
+test("a dose given at home is pinned, and is the medicine's last dose", async ({
+  diary,
+  backend,
+  openDevice,
+}) => {
+  const { page } = await openAsMember({ backend, openDevice }, 'parent', diary.child, 'Priya');
+
+  await page.getByRole('button', { name: 'Leave a note from home' }).click();
+  await page.getByRole('checkbox', { name: 'I gave a medicine' }).click();
+  await page.getByRole('radio', { name: 'Paracetamol' }).click();
+  await page.getByRole('button', { name: 'Leave note' }).click();
+
+  const pinnedNote = diary.page.getByRole('region', { name: /^From Priya at home/ });
+  await expect(pinnedNote).toContainText('Paracetamol · 2.5 ml');
+  await logWithTile(diary.page, 'Med');
+  await expect(diary.page.getByRole('button', { name: /^Paracetamol/ })).toContainText('at home');
+});
+
+test('a parent deletes their note, which unpins it', async ({ diary, backend, openDevice }) => {
+  const { page } = await openAsMember({ backend, openDevice }, 'parent', diary.child, 'Priya');
+  await page.getByRole('button', { name: 'Leave a note from home' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Short night');
+  await page.getByRole('button', { name: 'Leave note' }).click();
+  const pinnedNote = diary.page.getByRole('region', { name: /^From Priya at home/ });
+  await expect(pinnedNote).toBeVisible();
+
+  await getRows(page, 'Note from home').click();
+  await page.getByRole('button', { name: 'Delete note' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(pinnedNote).toBeHidden();
+});
+
+test('an earlier day has its own entries and totals, and is shared as text', async ({
+  diary,
+  backend,
+}) => {
+  const { page, device, owner, child } = diary;
+  const data = { kind: 'bottle', amountMl: 120 };
+  await backend.createEntry(owner, child, { type: 'feed', data, minutesAgo: 24 * 60 });
+  await expect(page.getByText('Nothing logged yet today')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(getRows(page, 'Bottle')).toBeVisible();
+  await page.getByRole('button', { name: /^Yesterday 1 feed/ }).click();
+  await page.getByRole('button', { name: 'Share this day' }).click();
+
+  await expect
+    .poll(() => device.getShares())
+    .toMatchObject([
+      { message: expect.stringMatching(/^Mila · .*\n1 feed\n\n.*Bottle · 120\sml \(Rosa\)$/) },
+    ]);
+});
