@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { DemoPanel } from './DemoPanel';
 import { previewAdapters } from './previewAdapters';
+import { keepLongPressesFromScrolling } from './standIns/longPress';
 
 // Tests and screenshots, which inject their own server, see the app alone.
 const isUnderTest = Boolean(globalThis.previewApiUrl);
@@ -17,4 +18,5 @@ function PreviewApp() {
   );
 }
 
+keepLongPressesFromScrolling();
 registerRootComponent(PreviewApp);
