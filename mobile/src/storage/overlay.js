@@ -68,7 +68,7 @@ async function listUnsettledRecords(connection, scope) {
       const [{ kind, serverBody }] = recordWrites;
       return { kind, record: applyWrites(JSON.parse(serverBody), recordWrites, scope) };
     })
-    .filter(({ record }) => record && !record.deletedAt);
+    .filter(({ record }) => record);
 }
 
 async function listSettledRecords(connection, childId, source, parameters) {
@@ -85,6 +85,22 @@ const SELECT_LATER_SLEEPS = `
   UNION ALL
   SELECT kind, body FROM settled_records
   WHERE child_id = $childId AND ended_at > $since AND +occurred_at < $since`;
+
+const SELECT_LAST_LOGGED_SLEEP = `
+  SELECT kind, body FROM settled_records
+  WHERE child_id = $childId AND type = 'sleep' AND body ->> 'importId' IS NULL
+  ORDER BY occurred_at DESC LIMIT 1`;
+
+/** As on the server, deleting a sleep gives the last remaining one the chance to be open again. */
+async function reopenDisplacedSleep(connection, childId, entries) {
+  const [lastSettled] = await listSettledRecords(connection, childId, SELECT_LAST_LOGGED_SLEEP);
+  const [lastSleep] = [...entries, ...(lastSettled ? [lastSettled.record] : [])]
+    .filter((entry) => entry.type === 'sleep' && !entry.importId)
+    .sort((first, second) => second.occurredAt - first.occurredAt);
+  if (!lastSleep?.isEndUnknown) return entries;
+  const otherEntries = entries.filter((entry) => entry.clientId !== lastSleep.clientId);
+  return [{ ...lastSleep, isEndUnknown: false }, ...otherEntries];
+}
 
 /** Whether a sleep is open depends on later sleeps, which the query may not have selected. */
 async function resolveOpenSleeps(connection, childId, entries) {
@@ -117,7 +133,10 @@ export async function selectRecords(connection, scope, source, parameters = {}) 
 
   const records = { entries: [], handoffs: [], homeNotes: [] };
   for (const { kind, record } of [...settledRecords, ...unsettledRecords]) {
-    records[LIST_NAMES[kind]].push(record);
+    if (!record.deletedAt) records[LIST_NAMES[kind]].push(record);
+  }
+  if (unsettledRecords.some(({ record }) => record.type === 'sleep' && record.deletedAt)) {
+    records.entries = await reopenDisplacedSleep(connection, scope.childId, records.entries);
   }
   records.entries = await resolveOpenSleeps(connection, scope.childId, records.entries);
   return records;
