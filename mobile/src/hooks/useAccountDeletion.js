@@ -17,9 +17,7 @@ export function useSoleOwnedCircles() {
 export function useDeleteAccount() {
   const api = useApi();
   return useMutation({
-    mutationFn: async (circles) => {
-      await api.delete('/me', { data: { circles } });
-      await useSession.getState().signOut({ isAccountDeleted: true });
-    },
+    mutationFn: (circles) =>
+      useSession.getState().deleteAccount(() => api.delete('/me', { data: { circles } })),
   });
 }

@@ -30,6 +30,8 @@ async function storeSession(tokenStore, session) {
  * Who is signed in. `endReason` tells the DiaryProvider what to keep of the last session's data.
  */
 export const useSession = create((set, get) => {
+  let isDeletingAccount = false;
+
   async function endSession(endReason) {
     set({ ...SIGNED_OUT, endReason, isExpired: endReason === 'expired' });
     await storeSession(get().adapters.tokenStore, null);
@@ -66,9 +68,23 @@ export const useSession = create((set, get) => {
       await endSession(isAccountDeleted ? 'accountDeleted' : 'signedOut');
     },
 
+    /**
+     * Runs the request that deletes the account, then signs out. A concurrent request can be
+     * refused before it returns, and must not end the session as expired, which keeps its data.
+     */
+    async deleteAccount(sendRequest) {
+      isDeletingAccount = true;
+      try {
+        await sendRequest();
+        await endSession('accountDeleted');
+      } finally {
+        isDeletingAccount = false;
+      }
+    },
+
     /** A late refusal of an earlier session's `token` changes nothing. */
     async expireSession(token) {
-      if (token === get().token) await endSession('expired');
+      if (token === get().token && !isDeletingAccount) await endSession('expired');
     },
   };
 });
