@@ -5,6 +5,7 @@ import traceback
 from types import TracebackType
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s %(message)s"
+CODE_ATTRIBUTES = ("sqlite_errorname", "sqlstate", "errno")
 
 ExceptionInfo = (
     tuple[type[BaseException], BaseException, TracebackType | None] | tuple[None, None, None]
@@ -12,13 +13,15 @@ ExceptionInfo = (
 
 
 class RedactingFormatter(logging.Formatter):
-    """Formats exceptions as type and stack only: drivers quote row values in their messages."""
+    """Formats exceptions without their message, in which drivers quote row values."""
 
     def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
         lines = []
         error = exception_info[1]
         while error is not None:
-            lines.append(f"{type(error).__module__}.{type(error).__qualname__}\n")
+            error_type = f"{type(error).__module__}.{type(error).__qualname__}"
+            codes = [str(code) for name in CODE_ATTRIBUTES if (code := getattr(error, name, None))]
+            lines.append(" ".join([error_type, *codes]) + "\n")
             lines.extend(traceback.format_tb(error.__traceback__))
             error = error.__cause__
         return "".join(lines).rstrip()
@@ -38,4 +41,5 @@ def configure_logging(level: int = logging.INFO) -> None:
     # RequestMiddleware replaces uvicorn's access log, which holds addresses and query strings.
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("uvicorn.error").addFilter(is_loggable_server_record)
-    logging.getLogger("uvicorn").handlers = [handler]
+    logging.getLogger("uvicorn").handlers.clear()
+    logging.getLogger("uvicorn").propagate = True

@@ -5,7 +5,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete
+from sqlalchemy import case, delete, update
 
 from bassinote.context import Context
 from bassinote.database import build_upsert
@@ -53,6 +53,16 @@ def consume_rate_limit(context: Context, limit: RateLimit, subject: str) -> None
     ).one()
     if counter.hit_count > limit.max_hit_count:
         raise RateLimitedError(math.ceil((counter.expires_at - context.now).total_seconds()))
+
+
+def refund_rate_limit(context: Context, limit: RateLimit, subject: str) -> None:
+    """Take back one hit, for an attempt that failed through no fault of the subject."""
+    counters = rate_limit_counters.c
+    context.connection.execute(
+        update(rate_limit_counters)
+        .where(counters.key_digest == compute_digest(context.settings, limit.name, subject))
+        .values(hit_count=counters.hit_count - 1)
+    )
 
 
 def reset_rate_limit(context: Context, limit: RateLimit, subject: str) -> None:

@@ -15,7 +15,7 @@ from sqlalchemy import delete, update
 from bassinote import limits
 from bassinote.context import Context
 from bassinote.database import build_upsert
-from bassinote.errors import InvalidCodeError
+from bassinote.errors import InvalidCodeError, MailUnavailableError
 from bassinote.models import sign_in_codes
 from bassinote.runtime import Runtime
 from bassinote.schemas.users import CodeRequest, CodeVerification, SignInResult
@@ -23,6 +23,7 @@ from bassinote.services.rate_limits import (
     RateLimit,
     compute_digest,
     consume_rate_limit,
+    refund_rate_limit,
     reset_rate_limit,
 )
 from bassinote.services.sessions import create_session
@@ -70,6 +71,11 @@ def count_code_request(context: Context, email: str, client_address: str) -> Non
         consume_rate_limit(context, limit, email)
 
 
+def refund_code_request(context: Context, email: str) -> None:
+    for limit in CODES_PER_EMAIL:
+        refund_rate_limit(context, limit, email)
+
+
 def store_code(context: Context, request: CodeRequest, code_hash: str) -> None:
     values = {
         "code_hash": code_hash,
@@ -91,9 +97,12 @@ async def send_code(runtime: Runtime, request: CodeRequest, client_address: str)
     loop = asyncio.get_running_loop()
     code_hash = await loop.run_in_executor(hash_executor, code_hasher.hash, code)
     await runtime.write(store_code, request, code_hash)
-    await runtime.mail_sender.send(
-        build_sign_in_email(runtime.settings.mail_from, request.email, code, request.language)
-    )
+    message = build_sign_in_email(runtime.settings.mail_from, request.email, code, request.language)
+    try:
+        await runtime.mail_sender.send(message)
+    except MailUnavailableError:
+        await runtime.write(refund_code_request, request.email)
+        raise
 
 
 def count_attempt(context: Context, email: str, client_address: str) -> str | None:

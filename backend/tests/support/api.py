@@ -85,6 +85,10 @@ class Actor:
     def create_entry(self, child_id: str, **fields: Any) -> Any:
         return read_json(self.post("/entries", self.build_entry(child_id, **fields)), 201)
 
+    def edit_entry(self, entry: Json, **fields: Any) -> httpx2.Response:
+        body = {"updatedAt": self.clock.format_time(), **fields}
+        return self.patch(f"/entries/{entry['clientId']}", body)
+
     def create_sleep(self, child_id: str, **fields: Any) -> Any:
         return self.create_entry(child_id, type="sleep", data={}, **fields)
 
