@@ -1,9 +1,14 @@
 // Runs the API with demo data, Expo for a phone on this network, and the browser preview.
+import { createRequire } from 'node:module';
+
 import concurrently from 'concurrently';
 import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
+import qrCode from 'qrcode';
 
 import { BACKEND_DIRECTORY, MOBILE_DIRECTORY, PREVIEW_DIRECTORY, PYTHON_PATH } from './paths.mjs';
+
+// The package exports only a CommonJS entry point.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 // Expo needs no account and no internet here. Headless mode skips its download of the DevTools app.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -16,13 +21,14 @@ const previewPort = await findPortFrom(8082);
 const { address: lanAddress } = await lanNetwork({ noDhcp: true });
 
 const previewUrl = `http://localhost:${previewPort}`;
+const phoneUrl = `exp://${lanAddress}:${phonePort}`;
 const lanApiUrl = `http://${lanAddress}:${apiPort}`;
 
-console.log(`
-Bassinote is starting. Ctrl-C stops everything.
+console.log(await qrCode.toString(phoneUrl, { type: 'terminal', small: true }));
+console.log(`Bassinote is starting. Ctrl-C stops everything.
 
   Browser preview  ${previewUrl}
-  Phone (Expo Go)  exp://${lanAddress}:${phonePort}
+  Phone (Expo Go)  ${phoneUrl}, or scan the code above
   API              ${lanApiUrl}
 
   Demo accounts    rosa@example.com (owner), dana@example.com (helper), priya@example.com (parent)
@@ -53,8 +59,6 @@ const { result } = concurrently(
         EXPO_PUBLIC_API_URL: lanApiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
       },
-      // Expo prints its QR code and takes key commands only on the terminal itself.
-      raw: true,
     },
   ],
   { killOthersOn: ['success', 'failure'], successCondition: 'first', prefixColors: 'auto' },

@@ -7,6 +7,8 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p class="loading">Building the preview. The first time takes about a minute.</p>
+    </div>
   </body>
 </html>

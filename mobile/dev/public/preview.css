@@ -40,6 +40,14 @@ textarea {
   display: block;
 }
 
+.loading {
+  margin: auto;
+  padding: 32px;
+  color: #64748b;
+  font: 15px system-ui;
+  text-align: center;
+}
+
 .demo-panel {
   position: fixed;
   top: 12px;
