@@ -1,14 +1,16 @@
-"""Sign-in and membership without a code or an invite."""
+"""Shortcuts around sign-in codes and invites."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import update
 
 from bassinote.context import Context
-from bassinote.models import Role, users
+from bassinote.models import Role, invites, users
 from bassinote.schemas.users import SignInResult
 from bassinote.services.access_changes import track_access_changes
 from bassinote.services.circles import insert_membership
+from bassinote.services.invites import get_open_invite
 from bassinote.services.sessions import create_session
 from bassinote.services.users import find_or_create_user
 
@@ -27,3 +29,12 @@ def add_member(
 ) -> UUID:
     with track_access_changes(context, circle_id):
         return insert_membership(context, circle_id, user_id, role, child_ids)
+
+
+def backdate_invite(context: Context, code: str, offset: timedelta) -> None:
+    invite = get_open_invite(context, code)
+    context.connection.execute(
+        update(invites)
+        .where(invites.c.id == invite.id)
+        .values(created_at=invite.created_at - offset, expires_at=invite.expires_at - offset)
+    )

@@ -1,6 +1,7 @@
 """Routes that set up test data. They answer only on the loopback interface."""
 
 import secrets
+from datetime import timedelta
 from ipaddress import ip_address
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -39,6 +40,11 @@ class HistoryRequest(DemoRequest):
     days: int = Field(ge=1, le=HISTORY_MAX_DAYS)
 
 
+class BackdateRequest(RequestModel):
+    code: str
+    days: int = Field(ge=1, le=HISTORY_MAX_DAYS)
+
+
 async def require_loopback(request: Request) -> None:
     if request.client is None or not ip_address(request.client.host).is_loopback:
         raise HTTPException(404)
@@ -64,6 +70,10 @@ def create_dev_router(mail_sender: RecordingMailSender) -> APIRouter:
             accounts.add_member, body.circle_id, body.user_id, body.role, body.child_ids
         )
         return {"id": membership_id}
+
+    @router.post("/invites/backdate", status_code=204)
+    async def backdate_invite(body: BackdateRequest, runtime: RuntimeDependency) -> None:
+        await runtime.write(accounts.backdate_invite, body.code, timedelta(days=body.days))
 
     @router.post("/history", status_code=201)
     async def add_history(body: HistoryRequest, runtime: RuntimeDependency) -> dict[str, int]:
