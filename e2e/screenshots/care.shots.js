@@ -7,6 +7,7 @@ test('shifts and handoffs', async ({ demo, openDevice }) => {
   await openTodayTab(page);
   await page.getByRole('button', { name: 'Hand off' }).click();
   await page.getByRole('textbox', { name: /next caregiver/ }).fill('Bottle in fridge');
+  await expect(page.getByText(/\d+ entries/)).toBeVisible();
   await ownerDevice.capture('care/end-shift', { narrow: true });
   await page.getByRole('button', { name: 'Hand off' }).click();
 
@@ -15,6 +16,7 @@ test('shifts and handoffs', async ({ demo, openDevice }) => {
   await expect(helperDevice.page.getByRole('button', { name: 'Got it' }).first()).toBeVisible();
   await helperDevice.capture('care/pinned-note', { narrow: true });
   await getRows(helperDevice.page, 'Handoff').first().click();
+  await expect(helperDevice.page.getByText(/\d+ entries/)).toBeVisible();
   await helperDevice.capture('care/handoff', { narrow: true });
   await helperDevice.page.getByRole('button', { name: 'Back' }).click();
   await helperDevice.page.getByRole('button', { name: 'Start a shift' }).click();

@@ -69,5 +69,5 @@ const useStyles = createUseStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
-  stretched: { flexGrow: 1 },
+  stretched: { flexGrow: 1, paddingHorizontal: spacing.xs + spacing.xxs },
 }));

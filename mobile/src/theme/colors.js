@@ -61,7 +61,7 @@ export const lightColors = {
   danger: '#B0103A',
   feed: '#1D4ED8',
   sleep: '#6D28D9',
-  diaper: '#0D6B64',
+  diaper: '#0C665F',
   mood: '#9A4607',
   med: '#B01556',
   note: '#475569',

@@ -8,6 +8,7 @@ import limits from '../../api/limits.json';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormTextField } from '../../components/FormTextField';
+import { LoadingState } from '../../components/LoadingState';
 import { NoAccessScreen } from '../../components/NoAccessScreen';
 import { PillGroup } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
@@ -32,7 +33,7 @@ function RunningSummary({ child, shift, now }) {
   // The query's range ends at midnight, so that it doesn't change with every tick.
   const records = useRecords(child.id, { start: shift.startedAt, end: useToday().end }).data;
   const openSleep = useLatestEntries(child.id).data?.openSleep;
-  if (!records) return null;
+  if (!records) return <LoadingState />;
   return (
     <ShiftSummary
       child={child}

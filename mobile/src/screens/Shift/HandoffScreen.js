@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { StackHeading } from '../../components/StackHeading';
 import { SyncNotice } from '../../components/SyncNotice';
 import { Typography } from '../../components/Typography';
-import { getDayRange } from '../../domain/days';
+import { getDayOffset, getDayRange } from '../../domain/days';
 import { getShiftRange } from '../../domain/totals';
 import { useAuthorName, useChild } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
@@ -42,7 +42,8 @@ function HandoffEntries({ child, summary, now }) {
   const entries = useRecords(child.id, range).data?.entries;
   const childSync = useChildSync(child.id).data;
   if (!entries || !childSync) return null;
-  if (!childSync.hasHistory) return <HistoryPending />;
+  const isRecent = childSync.hasRecent && getDayOffset(summary.startedAt, now) <= 1;
+  if (!isRecent && !childSync.hasHistory) return <HistoryPending />;
 
   const openSleepText =
     summary.openSleepStartedAt &&
