@@ -6,10 +6,10 @@ import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
 /** Stands in for content that would be wrong without a child's full history. */
-export function HistoryPending() {
+export function HistoryPending({ message }) {
   const { t } = useTranslation();
   const { isOffline, syncNow } = useSyncStatus();
-  if (!isOffline) return <LoadingState message={t('patterns.loadingHistory')} />;
+  if (!isOffline) return <LoadingState message={message ?? t('patterns.loadingHistory')} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

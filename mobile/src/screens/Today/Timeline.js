@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,10 +7,10 @@ import { DiaryNotices } from '../../components/DiaryNotices';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { HistoryPending } from '../../components/HistoryPending';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { canLeaveHomeNote, canLog } from '../../domain/permissions';
 import { buildTimeline } from '../../domain/timeline';
 import { useChildSync, useRecords } from '../../hooks/useRecords';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useBottomClearance } from '../../navigation/useBottomClearance';
 import { getNow } from '../../sync/clock';
 import { createUseStyles } from '../../theme';
@@ -41,10 +41,9 @@ function EmptyDay({ child, isToday }) {
 }
 
 export function Timeline({ child, day, isToday, onOpenDay }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
-  const { syncNow } = useSyncStatus();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: records, error, refetch } = useRecords(child.id, day);
   const childSync = useChildSync(child.id).data;
   const isComplete = Boolean(isToday ? childSync?.hasRecent : childSync?.hasHistory);
@@ -55,11 +54,6 @@ export function Timeline({ child, day, isToday, onOpenDay }) {
     [visibleRecords, day],
   );
 
-  const refresh = async () => {
-    setIsRefreshing(true);
-    await syncNow();
-    setIsRefreshing(false);
-  };
   const renderItem = ({ item, index }) => {
     const RowComponent = ROWS[item.kind];
     return (
@@ -74,7 +68,8 @@ export function Timeline({ child, day, isToday, onOpenDay }) {
   const renderEmptyState = () => {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (!records || !childSync) return null;
-    return isComplete ? <EmptyDay child={child} isToday={isToday} /> : <HistoryPending />;
+    if (isComplete) return <EmptyDay child={child} isToday={isToday} />;
+    return <HistoryPending message={isToday ? t('today.loading') : null} />;
   };
 
   return (
@@ -84,8 +79,7 @@ export function Timeline({ child, day, isToday, onOpenDay }) {
       getItemType={(item) => item.kind}
       renderItem={renderItem}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      refreshControl={<SyncRefreshControl />}
       contentContainerStyle={{ paddingBottom }}
       ListEmptyComponent={renderEmptyState()}
       ListHeaderComponent={

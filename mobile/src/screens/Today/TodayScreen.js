@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiaryNotices } from '../../components/DiaryNotices';
@@ -20,6 +21,11 @@ export function TodayScreen({ navigation, route }) {
   const selectedChildId = usePreferences((state) => state.selectedChildId);
   const revokedChildren = useRevokedChildren();
   const today = useToday();
+
+  // The default child is remembered too, so that losing access to it is noticed.
+  useEffect(() => {
+    if (child && !selectedChildId) usePreferences.getState().selectChild(child.id);
+  }, [child, selectedChildId]);
 
   // Falling back to another child unannounced would invite an entry in the wrong diary.
   if (revokedChildren.childIds.includes(selectedChildId)) {
