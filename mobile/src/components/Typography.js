@@ -21,7 +21,7 @@ export function Typography({
       }
       style={[
         typography[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
