@@ -9,7 +9,7 @@ from bassinote.database import Database
 from bassinote.jobs import delete_expired_rows
 from bassinote.settings import Settings
 from tests.support.api import Actor, Api, Json, get_error, read_json
-from tests.support.authenticator import DOMAIN, USER_PRESENT, Authenticator
+from tests.support.authenticator import PASSKEY_SETTINGS, USER_PRESENT, Authenticator
 from tests.support.clock import FakeClock
 from tests.support.databases import dump_tables
 from tests.support.server import LiveServer
@@ -20,12 +20,7 @@ MALFORMED_VALUES = [None, 7, "", "A", "é", "AAAA", bytes_to_base64url(b"[" * 50
 
 @pytest.fixture
 def settings(settings: Settings) -> Settings:
-    passkey_settings = {
-        "passkey_domain": DOMAIN,
-        "passkey_apple_app_id": "ABCDE12345.app.bassinote.mobile",
-        "passkey_android_cert_fingerprints": [":".join(["FB"] * 32)],
-    }
-    return settings.model_copy(update=passkey_settings)
+    return settings.model_copy(update=PASSKEY_SETTINGS)
 
 
 @pytest.fixture

@@ -13,6 +13,11 @@ from tests.support.api import Actor, Json, read_json
 
 DOMAIN = "diary.example.com"
 ORIGIN = f"https://{DOMAIN}"
+PASSKEY_SETTINGS = {
+    "passkey_domain": DOMAIN,
+    "passkey_apple_app_id": "ABCDE12345.app.bassinote.mobile",
+    "passkey_android_cert_fingerprints": [":".join(["FB"] * 32)],
+}
 USER_PRESENT, USER_VERIFIED, HAS_CREDENTIAL_DATA = 0x01, 0x04, 0x40
 
 

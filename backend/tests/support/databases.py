@@ -47,3 +47,20 @@ def dump_tables(database: Database) -> dict[str, list[str]]:
             table.name: sorted(repr(tuple(row)) for row in connection.execute(table.select()))
             for table in metadata.sorted_tables
         }
+
+
+@contextmanager
+def preserve_rows(database: Database) -> Iterator[None]:
+    """Undo whatever the block commits."""
+    with database.begin_read() as connection:
+        rows_by_table = {
+            table: [row._asdict() for row in connection.execute(table.select())]
+            for table in metadata.sorted_tables
+        }
+    yield
+    with database.begin_write() as connection:
+        for table in reversed(rows_by_table):
+            connection.execute(table.delete())
+        for table, rows in rows_by_table.items():
+            if rows:
+                connection.execute(table.insert(), rows)
