@@ -6,7 +6,7 @@ from datetime import datetime, timedelta, tzinfo
 from bassinote import limits
 from bassinote.clock import normalize_instant
 from bassinote.importers.errors import RowSkippedError, SkipReason
-from bassinote.importers.quantities import VolumeUnit, convert_to_millilitres
+from bassinote.importers.quantities import VolumeUnit, sum_millilitres
 from bassinote.importers.source import EntryData, SourceEntry, describe_minutes, join_lines
 
 MEDICINE_MAX_LENGTHS = {"name": limits.MEDICATION_NAME_MAX_LENGTH, "dose": limits.DOSE_MAX_LENGTH}
@@ -29,7 +29,7 @@ def convert_entry(
         raise RowSkippedError(SkipReason.FUTURE_TIME, _format_time(entry.end or entry.start))
 
     data, overflow_text = _fit_to_limits(entry.data)
-    if amount_ml := _sum_millilitres(entry, unit):
+    if amount_ml := _get_amount_ml(entry, unit):
         data["amountMl"] = amount_ml
 
     text = join_lines(overflow_text, entry.text)
@@ -72,10 +72,8 @@ def _list_instants(timestamp: datetime, time_zone: tzinfo) -> list[datetime]:
     return [first, second] if second > first else [first]
 
 
-def _sum_millilitres(entry: SourceEntry, default_unit: VolumeUnit) -> float:
-    total = sum(
-        convert_to_millilitres(amount, unit or default_unit) for amount, unit in entry.volumes
-    )
+def _get_amount_ml(entry: SourceEntry, default_unit: VolumeUnit) -> float:
+    total = sum_millilitres(entry.volumes, default_unit)
     if total > limits.AMOUNT_MAX_ML:
         amounts = (f"{amount:g} {unit or default_unit}" for amount, unit in entry.volumes)
         raise RowSkippedError(SkipReason.AMOUNT_TOO_LARGE, " + ".join(amounts))

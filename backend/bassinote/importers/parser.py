@@ -1,6 +1,6 @@
 """The package's entry point: `parse_file`."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime, tzinfo
 from uuid import UUID
 
@@ -65,9 +65,27 @@ def parse_file(content: bytes, options: ParseOptions, now: datetime) -> ParsedFi
     table = read_table(content, SOURCES, options.date_order)
     rows, child_choices = _select_child_rows(table, options.child_name)
     parsed_file = ParsedFile(table.source.name, len(table.rows), len(table.rows) - len(rows))
-    key_generator = RowKeyGenerator(table.source.name)
     ambiguous_date = None
+    try:
+        _parse_rows(parsed_file, table, rows, options, now)
+    except AmbiguousDateError as error:
+        ambiguous_date = error.value
+        # The file is refused below. A provisional order reveals whether a unit is needed too.
+        provisional_rows = [replace(row, date_order="dayFirst") for row in rows]
+        _parse_rows(parsed_file, table, provisional_rows, options, now)
 
+    needs_unit = parsed_file.uses_unit and options.unit is None
+    if child_choices or needs_unit or ambiguous_date:
+        raise AnswersNeededError(child_choices, needs_unit, ambiguous_date)
+    check_row_count(len(parsed_file.entries))
+    return parsed_file
+
+
+def _parse_rows(
+    parsed_file: ParsedFile, table: Table, rows: list[Row], options: ParseOptions, now: datetime
+) -> None:
+    """Add each of `rows` to `parsed_file`, as entries or as a skipped row."""
+    key_generator = RowKeyGenerator(table.source.name)
     for row in rows:
         try:
             source_entries = _parse_row(table, row)
@@ -78,20 +96,12 @@ def parse_file(content: bytes, options: ParseOptions, now: datetime) -> ParsedFi
         except RowSkippedError as error:
             value = error.value and error.value[:QUOTED_VALUE_MAX_LENGTH]
             parsed_file.skipped_rows.append(SkippedRow(row.line_number, error.reason, value))
-        except AmbiguousDateError as error:
-            ambiguous_date = ambiguous_date or error.value
         else:
             author_name = table.source.get_author_name(row)[:DISPLAY_NAME_MAX_LENGTH] or None
             parsed_file.entries += (
                 ParsedEntry(derive_entry_key(row_key, index), values, author_name)
                 for index, values in enumerate(row_values)
             )
-
-    needs_unit = parsed_file.uses_unit and options.unit is None
-    if child_choices or needs_unit or ambiguous_date:
-        raise AnswersNeededError(child_choices, needs_unit, ambiguous_date)
-    check_row_count(len(parsed_file.entries))
-    return parsed_file
 
 
 def _select_child_rows(table: Table, child_name: str | None) -> tuple[list[Row], list[str]]:

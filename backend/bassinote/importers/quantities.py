@@ -1,6 +1,7 @@
 """Numbers and volumes as trackers and spreadsheets spell them."""
 
 import re
+from decimal import Decimal
 from typing import Literal, NamedTuple
 
 from bassinote.importers.errors import RowSkippedError, SkipReason
@@ -8,7 +9,7 @@ from bassinote.importers.text import normalize_spacing
 
 VolumeUnit = Literal["ml", "oz"]
 
-ML_PER_OUNCE = 29.5735
+ML_PER_UNIT: dict[VolumeUnit, Decimal] = {"ml": Decimal(1), "oz": Decimal("29.5735")}
 UNITS_BY_SPELLING: dict[str, VolumeUnit] = {"ml": "ml", "oz": "oz", "floz": "oz"}
 
 NUMBER = r"(?:\d{1,9}(?:[.,]\d*)?|[.,]\d+)"
@@ -58,9 +59,11 @@ def parse_volumes(value: str, unit: str = "") -> tuple[Volume, ...]:
     return (volume,)
 
 
-def convert_to_millilitres(amount: float, unit: VolumeUnit) -> float:
-    # Six decimals are exact for hundredths of an ounce, and drop floating-point noise.
-    return amount if unit == "ml" else round(amount * ML_PER_OUNCE, 6)
+def sum_millilitres(volumes: tuple[Volume, ...], default_unit: VolumeUnit) -> float:
+    # Decimal arithmetic keeps 40 ml + 2 oz from being stored as 99.14699999999999.
+    return float(
+        sum(Decimal(repr(amount)) * ML_PER_UNIT[unit or default_unit] for amount, unit in volumes)
+    )
 
 
 def normalize_number(value: str) -> str:

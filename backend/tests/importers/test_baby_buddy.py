@@ -67,13 +67,15 @@ def test_file_with_fewer_columns_in_another_order_is_read() -> None:
 
 
 def test_all_open_questions_are_asked_at_once() -> None:
+    content = f"{BABY_BUDDY_FEEDING}\n{OTTO_BOTTLE}\n{IRIS_BOTTLE}"
+
     with pytest.raises(AnswersNeededError) as error:
-        parse_lines(BABY_BUDDY_FEEDING, OTTO_BOTTLE, IRIS_BOTTLE)
+        parse_lines(content.replace("2026-02-14", "1/2/26"))
 
     assert error.value.details == {
         "childNames": ["Iris Vale", "Otto Vale"],
         "needsUnit": True,
-        "ambiguousDate": None,
+        "ambiguousDate": "1/2/26",
     }
 
 

@@ -9,6 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useImports } from '../../hooks/useImports';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { formatDateRange } from './formatDateRange';
+import { getTimeZoneLabel } from './timeZones';
 import { useConfirmedUndo } from './useConfirmedUndo';
 
 export function PastImports({ childId, isOffline }) {
@@ -38,12 +39,15 @@ function PastImportRow({ pastImport }) {
   const format = useFormat();
   const isCompact = useIsCompact();
   const { requestUndo, isUndoing } = useConfirmedUndo();
-  const { fileName, source, entryCount, createdAt } = pastImport;
+  const { fileName, source, entryCount, createdAt, timeZone } = pastImport;
 
   const details = [
     t('imports.past.summary', { count: entryCount, source: t(`imports.source.${source}`) }),
     formatDateRange(t, format, pastImport),
-    t('imports.past.importedOn', { date: format.formatDate(Date.parse(createdAt)) }),
+    format.joinDetails([
+      t('imports.past.importedOn', { date: format.formatDate(Date.parse(createdAt)) }),
+      timeZone && getTimeZoneLabel(timeZone),
+    ]),
   ];
   const undoButton = (
     <Button

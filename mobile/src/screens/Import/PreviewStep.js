@@ -7,7 +7,6 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { ImportFrame } from './ImportFrame';
 import { getAnswerLabel } from './questions';
 import { SkippedRows } from './SkippedRows';
@@ -40,6 +39,7 @@ export function PreviewStep({ child, flow }) {
   return (
     <ImportFrame child={child} footer={<PreviewActions flow={flow} />}>
       <SummaryCard fileName={file.name} summary={summary} />
+      <AnswerRows flow={flow} onPickTimeZone={() => setIsPickingTimeZone(true)} />
       <TypeCounts countsByType={summary.countsByType} />
       {duplicateCount > 0 && (
         <Notice
@@ -53,7 +53,6 @@ export function PreviewStep({ child, flow }) {
           message={t('imports.preview.otherChild', { count: otherChildRowCount })}
         />
       )}
-      <AnswerRows flow={flow} onPickTimeZone={() => setIsPickingTimeZone(true)} />
       <SkippedRows rows={summary.skippedRows} />
     </ImportFrame>
   );
@@ -66,27 +65,25 @@ function AnswerRows({ flow, onPickTimeZone }) {
   if (!summary.usesTimeZone && questionNames.length === 0) return null;
 
   return (
-    <Section title={t('imports.answers.title')}>
-      <RowGroup>
-        {summary.usesTimeZone && (
-          <Row
-            icon="globe-outline"
-            title={t('imports.answers.timeZone')}
-            value={getTimeZoneLabel(answers.timeZone)}
-            onPress={onPickTimeZone}
-          />
-        )}
-        {questionNames.map((name) => (
-          <Row
-            key={name}
-            icon={ANSWER_ICONS[name]}
-            title={t(`imports.answers.${name}`)}
-            value={getAnswerLabel(t, name, answers[name])}
-            onPress={flow.editAnswers}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      {summary.usesTimeZone && (
+        <Row
+          icon="globe-outline"
+          title={t('imports.answers.timeZone')}
+          value={getTimeZoneLabel(answers.timeZone)}
+          onPress={onPickTimeZone}
+        />
+      )}
+      {questionNames.map((name) => (
+        <Row
+          key={name}
+          icon={ANSWER_ICONS[name]}
+          title={t(`imports.answers.${name}`)}
+          value={getAnswerLabel(t, name, answers[name])}
+          onPress={flow.editAnswers}
+        />
+      ))}
+    </RowGroup>
   );
 }
 

@@ -36,12 +36,13 @@ export function StartStep({ child, flow }) {
   );
   return (
     <ImportFrame child={child} footer={footer}>
+      <PastImports childId={child.id} isOffline={isOffline} />
       <EmptyState
         icon="download-outline"
         title={t('imports.introTitle', { name: getShortName(child) })}
         message={t('imports.introMessage')}
       >
-        <Typography variant="label" color="textSecondary" align="center">
+        <Typography variant="label" color="textSecondary" align="center" style={styles.label}>
           {t('imports.worksWith')}
         </Typography>
         <View style={styles.sources}>
@@ -50,11 +51,11 @@ export function StartStep({ child, flow }) {
           ))}
         </View>
       </EmptyState>
-      <PastImports childId={child.id} isOffline={isOffline} />
     </ImportFrame>
   );
 }
 
 const useStyles = createUseStyles(({ spacing }) => ({
+  label: { marginTop: spacing.sm },
   sources: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 }));

@@ -14,6 +14,7 @@ export function SummaryCard({ fileName, summary }) {
   const styles = useStyles();
   const format = useFormat();
   const hasEntries = summary.entryCount > 0;
+  const skippedCount = summary.skippedRows.length;
   const title = hasEntries
     ? t('imports.preview.entryCount', { count: summary.entryCount })
     : t('imports.preview.nothingNew');
@@ -31,12 +32,27 @@ export function SummaryCard({ fileName, summary }) {
       {hasEntries && (
         <Typography color="onPrimary">{formatDateRange(t, format, summary)}</Typography>
       )}
-      <View style={styles.file}>
-        <Icon name="document-text-outline" size="sm" color="onPrimary" />
-        <Typography variant="secondary" color="onPrimary">
-          {fileName}
-        </Typography>
+      <View style={styles.details}>
+        <Detail icon="document-text-outline" text={fileName} />
+        {skippedCount > 0 && (
+          <Detail
+            icon="information-circle-outline"
+            text={t('imports.preview.skipped', { count: skippedCount })}
+          />
+        )}
       </View>
+    </View>
+  );
+}
+
+function Detail({ icon, text }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.detail}>
+      <Icon name={icon} size="sm" color="onPrimary" />
+      <Typography variant="secondary" color="onPrimary">
+        {text}
+      </Typography>
     </View>
   );
 }
@@ -48,13 +64,12 @@ const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.primary,
   },
-  file: {
-    alignSelf: 'flex-start',
+  details: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  detail: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginTop: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
