@@ -41,10 +41,10 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
     return formatTime(new Date(2000, 0, 1, 0, Math.round(dayFraction * minutesInDay)));
   }
 
-  /** Names the first and last day of `range`, with years unless both are in the year of `now`. */
+  /** Names the first and last day of `range`, with years unless it ends in the year of `now`. */
   function formatDateRange(range, now) {
     const times = [range.start, range.end - 1];
-    const isThisYear = now != null && times.every((time) => isSameYear(time, now));
+    const isThisYear = now != null && isSameYear(range.end - 1, now);
     const [start, end] = times.map(isThisYear ? formatMonthDay : formatDate);
     return start === end ? start : t('format.range', { start, end });
   }

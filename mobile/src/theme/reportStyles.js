@@ -7,9 +7,9 @@ export const reportColors = lightColors;
 export const REPORT_PAGE_MARGIN = 40;
 
 export const reportSizes = {
-  plotHeight: 84,
+  plotHeight: 70,
   stripRowHeight: 14,
-  stripMaxHeight: 200,
+  stripMaxHeight: 150,
   barRadius: 2,
 };
 
@@ -17,7 +17,13 @@ const { accent, card, input, safety, safetyBackground, safetyBorder, text, textS
   reportColors;
 
 export const reportCss = `
-@page { margin: ${REPORT_PAGE_MARGIN}pt; }
+@page {
+  margin: ${REPORT_PAGE_MARGIN}pt;
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+    color: ${textSecondary}; font: 12px sans-serif;
+  }
+}
 * { box-sizing: border-box; margin: 0; }
 body {
   color: ${text}; background: ${card}; overflow-wrap: anywhere;
@@ -31,9 +37,9 @@ header {
 }
 header > :last-child { flex: none; text-align: right; }
 h1 { font-size: 26px; line-height: 1.2; letter-spacing: -0.4px; }
-h2 { margin-bottom: 8px; font-size: 16px; break-after: avoid; }
+h2 { margin-bottom: 6px; font-size: 16px; break-after: avoid; }
 h3 { font-size: 13px; }
-section { margin-top: 20px; }
+section { margin-top: 16px; }
 .label { font-size: 12px; font-weight: 700; letter-spacing: 0.6px; text-transform: uppercase; }
 .accent { color: ${accent}; }
 .muted { color: ${textSecondary}; font-size: 12px; }
@@ -52,10 +58,10 @@ section { margin-top: 20px; }
 .averages > div { flex: 1; padding: 8px 12px; border-radius: 10px; background: ${input}; }
 .averages strong { display: block; font-size: 19px; }
 
-.charts { display: flex; flex-wrap: wrap; gap: 12px 24px; margin-bottom: 6px; }
+.charts { display: flex; flex-wrap: wrap; gap: 8px 12px; margin-bottom: 6px; }
 figure { flex: 1 1 40%; break-inside: avoid; }
-.plot { padding: 12px 0 20px 38px; }
-.plot.strip { padding: 2px 0 20px 54px; }
+.plot { padding: 12px 14px 20px 38px; }
+.plot.strip { padding: 2px 0 20px 68px; }
 svg { display: block; overflow: visible; }
 svg text { fill: ${textSecondary}; font-size: 12px; }
 svg .guide { stroke: ${track}; stroke-width: 0.5; }
@@ -64,12 +70,17 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 
 tr { break-inside: avoid; }
 th, td { padding: 3px 8px; text-align: left; vertical-align: top; }
 th { color: ${textSecondary}; background: ${applyOpacity(accent, 0.08)}; }
+th.title { padding: 0 0 6px; background: none; }
+th.title h2 { display: inline; margin-right: 8px; color: ${text}; }
+th.title bdi { font-weight: 400; }
 td { border-bottom: 1px solid ${input}; }
-.totals th:first-child { width: 28%; }
+.totals col:first-child { width: 28%; }
+.totals col:nth-child(2) { width: 15%; }
 .totals th + th, .totals td + td { text-align: right; }
-.doses th:nth-child(1) { width: 16%; }
-.doses th:nth-child(2) { width: 12%; }
-.doses th:nth-child(3) { width: 32%; }
-ul { margin-bottom: 10px; padding: 0; list-style: none; }
+.doses col:nth-child(1) { width: 20%; }
+.doses col:nth-child(2) { width: 12%; }
+.doses col:nth-child(3) { width: 32%; }
+ul { padding: 0; list-style: none; }
+li strong { margin-right: 6px; }
 footer { margin-top: 16px; break-inside: avoid; }
 `;

@@ -10,11 +10,17 @@ export const STRIP_HOURS = [0, 6, 12, 18];
 const HOURS_ON_CLOCK = 24;
 const BAR_WIDTH_RATIO = 0.76;
 const STRIP_HEIGHT_RATIO = 0.72;
+const SEPARATED_MAX_DAY_COUNT = 100;
 const MIN_BLOCK_WIDTH = 0.004;
 const TICK_FACTORS = [1, 2, 3, 4, 5, 6, 8, 10];
 
 function toPercent(fraction) {
   return `${Number((fraction * 100).toFixed(3))}%`;
+}
+
+/** Past some number of days the spaces between them would print as a moiré, so days touch. */
+function getFillRatio(dayCount, separatedRatio) {
+  return dayCount > SEPARATED_MAX_DAY_COUNT ? 1 : separatedRatio;
 }
 
 export function getMaxValue(values) {
@@ -36,13 +42,14 @@ export function getValueY(value, { maxValue, height }) {
 
 /** Returns one rectangle for each of `values`. A null value gets a flat marker with `isGap`. */
 export function layoutBars(values, scale) {
+  const widthRatio = getFillRatio(values.length, BAR_WIDTH_RATIO);
   return values.map((value, index) => {
     const height =
       value === null
         ? chartSizes.gapHeight
         : Math.max(chartSizes.minBarHeight, scale.height - getValueY(value, scale));
-    const x = toPercent((index + (1 - BAR_WIDTH_RATIO) / 2) / values.length);
-    const width = toPercent(BAR_WIDTH_RATIO / values.length);
+    const x = toPercent((index + (1 - widthRatio) / 2) / values.length);
+    const width = toPercent(widthRatio / values.length);
     return { isGap: value === null, rect: { x, y: scale.height - height, width, height } };
   });
 }
@@ -64,7 +71,7 @@ export function getHourX(hour) {
 
 /** Returns each day's 24-hour `track` and the rectangles of its sleep `blocks`. */
 export function layoutSleepRows(days, rowHeight) {
-  const height = rowHeight * STRIP_HEIGHT_RATIO;
+  const height = rowHeight * getFillRatio(days.length, STRIP_HEIGHT_RATIO);
   return days.map((day, index) => {
     const y = index * rowHeight + (rowHeight - height) / 2;
     const blocks = day.sleepBlocks.map(({ start, end }) => {

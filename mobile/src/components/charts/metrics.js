@@ -4,6 +4,9 @@ import { buildSeries } from '../../domain/patterns';
 import { toDisplayAmount } from '../../domain/units';
 import { entryIcons } from '../../theme/entryIcons';
 
+// Labels have one decimal, and a short nap must not read as 0 h.
+const MIN_PLOT_HOURS = 0.1;
+
 function defineCountMetric({ t, format }, name, metric) {
   return {
     ...metric,
@@ -22,7 +25,7 @@ function defineMetrics({ t, format }) {
       totalKey: 'sleepMs',
       color: 'sleep',
       icon: entryIcons.sleep,
-      toPlotValue: (sleepMs) => sleepMs / millisecondsInHour,
+      toPlotValue: (sleepMs) => Math.max(MIN_PLOT_HOURS, sleepMs / millisecondsInHour),
       formatPlotValue: (hours) => t('format.duration.hours', { hours: format.formatNumber(hours) }),
       formatValue: format.formatDuration,
       formatDayValue: format.formatDuration,
@@ -31,7 +34,7 @@ function defineMetrics({ t, format }) {
     defineCountMetric({ t, format }, 'feeds', {
       totalKey: 'feedCount',
       color: 'feed',
-      icon: 'material:silverware-spoon',
+      icon: 'restaurant-outline',
     }),
     {
       name: 'bottles',

@@ -9,7 +9,6 @@ import { OfflineChip } from '../../components/OfflineChip';
 import { PillGroup } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useActiveChildren } from '../../hooks/useSelectedChild';
 import { useShortName } from '../../hooks/useShortName';
@@ -68,37 +67,42 @@ function ChildTitle({ child }) {
 export function PatternsHeader({ child, hasCharts, dayCount, onChangeDayCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCompact = useIsCompact();
   const options = DAY_COUNTS.map((count) => ({
     value: count,
     label: t('patterns.dayCount', { count }),
   }));
-  const rangePills = hasCharts && (
-    <PillGroup
-      label={t('patterns.rangeLabel')}
-      options={options}
-      value={dayCount}
-      onChange={onChangeDayCount}
-      isStretched={isCompact}
-    />
-  );
 
   return (
     <>
       <View style={styles.row}>
         <ChildTitle child={child} />
-        {!isCompact && rangePills}
+        {hasCharts && (
+          <PillGroup
+            label={t('patterns.rangeLabel')}
+            options={options}
+            value={dayCount}
+            onChange={onChangeDayCount}
+            style={styles.pills}
+          />
+        )}
       </View>
-      {isCompact && rangePills}
       <OfflineChip style={styles.offlineChip} />
     </>
   );
 }
 
 const useStyles = createUseStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  child: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The title takes the free space of a shared line; pills that wrap fill a line of their own.
+  child: {
+    flexGrow: 100,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  pills: { flexGrow: 1 },
+  titles: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   offlineChip: { alignSelf: 'center' },
 }));

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Heading } from '../../components/Heading';
 import { HistoryPending } from '../../components/HistoryPending';
 import { LoadingState } from '../../components/LoadingState';
+import { NoChildState } from '../../components/NoChildState';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { MIN_LOGGED_DAY_COUNT } from '../../domain/patterns';
 import { canExport } from '../../domain/permissions';
 import { useChildSync, useLoggedDayCount } from '../../hooks/useRecords';
@@ -19,26 +20,6 @@ import { PatternsHeader } from './PatternsHeader';
 import { PeriodCharts } from './PeriodCharts';
 import { PeriodStepper } from './PeriodStepper';
 import { DAY_COUNTS, usePeriod } from './usePeriod';
-
-function NoChild() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen header={<Heading title={t('patterns.title')} />}>
-      <EmptyState
-        icon="stats-chart-outline"
-        title={t('patterns.noChildTitle')}
-        message={t('patterns.noChildMessage')}
-      >
-        <Button
-          variant="secondary"
-          label={t('patterns.goToRooms')}
-          onPress={() => navigation.navigate('Rooms')}
-        />
-      </EmptyState>
-    </Screen>
-  );
-}
 
 /** Explains why there are no charts, given the two queries that decide it. */
 function Gate({ childSync, loggedDayCount }) {
@@ -80,6 +61,7 @@ function ChildPatterns({ child, dayCount, onChangeDayCount }) {
 
   return (
     <Screen
+      refreshControl={<SyncRefreshControl />}
       header={
         <PatternsHeader
           child={child}
@@ -103,9 +85,16 @@ function ChildPatterns({ child, dayCount, onChangeDayCount }) {
 }
 
 export function PatternsScreen() {
+  const { t } = useTranslation();
   const child = useSelectedChild();
   const [dayCount, setDayCount] = useState(DAY_COUNTS[0]);
-  if (!child) return <NoChild />;
+  if (!child) {
+    return (
+      <Screen header={<Heading title={t('patterns.title')} />}>
+        <NoChildState icon="stats-chart-outline" />
+      </Screen>
+    );
+  }
   return (
     <ChildPatterns
       key={child.id}

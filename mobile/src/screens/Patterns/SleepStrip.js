@@ -18,22 +18,26 @@ import { ChartLabel } from './ChartLabel';
 
 const MAX_DAY_LABEL_COUNT = 5;
 
+/** The labels stay in the layout flow, so that the longest one sets the width in any language. */
 function DayAxis({ days, rowHeight }) {
   const format = useFormat();
-  const styles = useStyles();
-  const isWeek = days.length <= daysInWeek;
-  const formatLabel = isWeek ? format.formatWeekday : format.formatMonthDay;
+  const { typography } = useTheme();
+  const formatLabel = days.length > daysInWeek ? format.formatMonthDay : format.formatWeekday;
+  const labelIndexes = getLabelIndexes(days.length, MAX_DAY_LABEL_COUNT);
   return (
-    <View aria-hidden style={{ width: isWeek ? chartSizes.axisWidth : chartSizes.dateAxisWidth }}>
-      {getLabelIndexes(days.length, MAX_DAY_LABEL_COUNT).map((index) => (
-        <ChartLabel
-          key={index}
-          isHighlighted={days[index].isToday}
-          style={[styles.dayLabel, { top: (index + 0.5) * rowHeight }]}
-        >
-          {formatLabel(days[index].start)}
-        </ChartLabel>
-      ))}
+    <View aria-hidden style={{ marginTop: (rowHeight - typography.caption.lineHeight) / 2 }}>
+      {labelIndexes.map((dayIndex, labelIndex) => {
+        const rowCount = (labelIndexes[labelIndex + 1] ?? days.length) - dayIndex;
+        return (
+          <ChartLabel
+            key={dayIndex}
+            isHighlighted={days[dayIndex].isToday}
+            style={{ minHeight: rowCount * rowHeight }}
+          >
+            {formatLabel(days[dayIndex].start)}
+          </ChartLabel>
+        );
+      })}
     </View>
   );
 }
@@ -109,9 +113,8 @@ export function SleepStrip({ days }) {
   );
 }
 
-const useStyles = createUseStyles(({ spacing, typography }) => ({
-  strip: { flexDirection: 'row' },
+const useStyles = createUseStyles(({ spacing }) => ({
+  strip: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
-  dayLabel: { position: 'absolute', marginTop: -typography.caption.lineHeight / 2 },
   hourAxis: { flexDirection: 'row', paddingTop: spacing.xs },
 }));

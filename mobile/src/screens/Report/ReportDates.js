@@ -11,21 +11,24 @@ import { getDayOffset } from '../../domain/days';
 import { changeReportDate, getRecentReportDates } from '../../domain/report';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useToday } from '../../hooks/useNow';
 
 const YEAR_DAY_COUNT = 365;
 const PRESET_DAY_COUNTS = [7, 30, 90, YEAR_DAY_COUNT];
+const COMPACT_PRESET_DAY_COUNTS = [7, 30, YEAR_DAY_COUNT];
 
 export function ReportDates({ dates, onChange }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { DateTimePicker } = useAdapters();
   const today = useToday();
+  const dayCounts = useIsCompact() ? COMPACT_PRESET_DAY_COUNTS : PRESET_DAY_COUNTS;
   const [adjustment, setAdjustment] = useState(null);
   const adjustmentMessage = adjustment && t(`report.adjustment.${adjustment}`);
   useAnnouncement(adjustmentMessage);
 
-  const presets = PRESET_DAY_COUNTS.map((count) => ({
+  const presets = dayCounts.map((count) => ({
     value: count,
     label: count === YEAR_DAY_COUNT ? t('report.lastYear') : t('patterns.dayCount', { count }),
   }));

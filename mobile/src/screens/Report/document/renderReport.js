@@ -3,7 +3,7 @@ import { toDateKey } from '../../../domain/days';
 import { reportColors, reportCss } from '../../../theme/reportStyles';
 import { html, renderStyleSheet } from './html';
 import { renderBarCharts, renderSleepStrip } from './renderCharts';
-import { NO_VALUE, renderDailyTotals, renderMedicines } from './renderTables';
+import { NO_VALUE, renderDailyTotals, renderDoseLog, renderMedicines } from './renderTables';
 
 function renderHeader(child, range, { t, format, now, timeZone }) {
   const born = t('report.document.born', { date: format.formatBirthDate(child.birthDate) });
@@ -67,8 +67,9 @@ export function renderReport(child, { range, days, doses }, context) {
       <body>
         ${renderHeader(child, range, context)} ${renderSafety(child, context)}
         <div class="averages">${charts.map((chart) => renderAverage(chart, context))}</div>
-        ${renderBarCharts(charts, days, context)} ${renderSleepStrip(days, context)}
-        ${renderMedicines(doses, context)} ${renderDailyTotals(days, charts, context)}
+        ${renderMedicines(doses, context)} ${renderBarCharts(charts, days, context)}
+        ${renderSleepStrip(days, context)} ${renderDailyTotals(child, days, charts, context)}
+        ${renderDoseLog(child, doses, context)}
         <footer class="muted">${t('report.document.method')}</footer>
       </body>
     </html>`;

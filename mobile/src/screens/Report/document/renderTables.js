@@ -3,17 +3,31 @@ import { html } from './html';
 
 export const NO_VALUE = '–';
 
-function renderTable(className, headings, rows) {
-  return html`<table class="${className}">
-    <thead>
-      <tr>
-        ${headings.map((heading) => html`<th>${heading}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
+const DOSE_COLUMNS = ['day', 'time', 'medicine', 'dose', 'givenBy'];
+
+/** The title and the child's name are in the head, which repeats on each printed page. */
+function renderTable({ className, title, childName, headings, rows }) {
+  return html`<section>
+    <table class="${className}">
+      <colgroup>
+        ${headings.map(() => html`<col />`)}
+      </colgroup>
+      <thead>
+        <tr>
+          <th class="title" colspan="${headings.length}">
+            <h2>${title}</h2>
+            <bdi>${childName}</bdi>
+          </th>
+        </tr>
+        <tr>
+          ${headings.map((heading) => html`<th>${heading}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>
+  </section>`;
 }
 
 function renderRow(cells) {
@@ -47,26 +61,29 @@ function renderDoseRow(dose, { t, format, getAuthorName }) {
 
 export function renderMedicines(doses, context) {
   const { t } = context;
-  const headings = ['day', 'time', 'medicine', 'dose', 'givenBy'].map((column) =>
-    t(`report.document.column.${column}`),
-  );
-  const content =
-    doses.length === 0
-      ? html`<p class="muted">${t('report.noDoses')}</p>`
-      : [
-          html`<ul>
-            ${summarizeDoses(doses).map((summary) => renderDoseSummary(summary, context))}
-          </ul>`,
-          renderTable(
-            'doses',
-            headings,
-            doses.map((dose) => renderDoseRow(dose, context)),
-          ),
-        ];
+  const items = summarizeDoses(doses).map((summary) => renderDoseSummary(summary, context));
   return html`<section>
     <h2>${t('report.medicines')}</h2>
-    ${content}
+    ${
+      items.length > 0
+        ? html`<ul>
+            ${items}
+          </ul>`
+        : html`<p class="muted">${t('report.noDoses')}</p>`
+    }
   </section>`;
+}
+
+export function renderDoseLog(child, doses, context) {
+  const { t } = context;
+  if (doses.length === 0) return null;
+  return renderTable({
+    className: 'doses',
+    title: t('report.document.doseLog'),
+    childName: child.name,
+    headings: DOSE_COLUMNS.map((column) => t(`report.document.column.${column}`)),
+    rows: doses.map((dose) => renderDoseRow(dose, context)),
+  });
 }
 
 function renderTotalsRow(day, charts, { t, format }) {
@@ -92,23 +109,18 @@ function renderTotalsRow(day, charts, { t, format }) {
   ]);
 }
 
-export function renderDailyTotals(days, charts, context) {
+export function renderDailyTotals(child, days, charts, context) {
   const { t } = context;
-  const headings = [
-    t('report.document.column.day'),
-    ...charts.map((chart) => chart.title),
-    t('report.document.column.wet'),
-    t('report.document.column.dirty'),
-  ];
-  const content = days.some(hasTotals)
-    ? renderTable(
-        'totals',
-        headings,
-        mergeEmptyDays(days).map((day) => renderTotalsRow(day, charts, context)),
-      )
-    : html`<p class="muted">${t('report.noTotals')}</p>`;
-  return html`<section>
-    <h2>${t('report.dailyTotals')}</h2>
-    ${content}
-  </section>`;
+  return renderTable({
+    className: 'totals',
+    title: t('report.dailyTotals'),
+    childName: child.name,
+    headings: [
+      t('report.document.column.day'),
+      ...charts.map((chart) => chart.title),
+      t('report.document.column.wet'),
+      t('report.document.column.dirty'),
+    ],
+    rows: mergeEmptyDays(days).map((day) => renderTotalsRow(day, charts, context)),
+  });
 }
