@@ -15,6 +15,11 @@ ExceptionInfo = (
 class RedactingFormatter(logging.Formatter):
     """Formats exceptions without their message, in which drivers quote row values."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler may have cached the unredacted text on the record.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
         lines = []
         error = exception_info[1]

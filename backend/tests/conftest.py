@@ -1,6 +1,7 @@
 """Every test talks to a real server over HTTP, with real commits on a migrated database."""
 
 from collections.abc import Iterator
+from contextlib import closing
 
 import httpx2
 import pytest
@@ -16,7 +17,8 @@ from dev.push import RecordingPushSender
 from tests.support import databases
 from tests.support.api import Api, Daycare, create_daycare
 from tests.support.clock import FakeClock
-from tests.support.server import WAIT_TIMEOUT_SECONDS, LiveServer, run_server
+from tests.support.server import Listener, LiveServer, create_http_client, start_listener
+from tests.support.smtp import Inbox, run_smtp_listener
 
 
 def pytest_collection_modifyitems(config: pytest.Config, items: list[pytest.Item]) -> None:
@@ -34,9 +36,22 @@ def migrated_database_url(tmp_path_factory: pytest.TempPathFactory) -> Iterator[
         yield url
 
 
+@pytest.fixture(scope="session")
+def shared_database(migrated_database_url: str) -> Iterator[Database]:
+    """Shared engines compile each SQL statement once for all tests."""
+    with closing(Database(migrated_database_url)) as database:
+        yield database
+
+
+@pytest.fixture(scope="session")
+def listener() -> Iterator[Listener]:
+    with start_listener() as started_listener:
+        yield started_listener
+
+
 @pytest.fixture
-def database_url(migrated_database_url: str) -> str:
-    databases.delete_all_rows(migrated_database_url)
+def database_url(migrated_database_url: str, shared_database: Database) -> str:
+    databases.delete_all_rows(shared_database)
     return migrated_database_url
 
 
@@ -61,6 +76,12 @@ def mail_sender() -> RecordingMailSender:
 
 
 @pytest.fixture
+def inbox() -> Iterator[Inbox]:
+    with run_smtp_listener() as smtp_inbox:
+        yield smtp_inbox
+
+
+@pytest.fixture
 def push_sender() -> RecordingPushSender:
     return RecordingPushSender()
 
@@ -76,8 +97,9 @@ def app(
 
 
 @pytest.fixture
-def server(app: FastAPI) -> Iterator[LiveServer]:
-    with run_server(app) as live_server:
+def server(app: FastAPI, listener: Listener, shared_database: Database) -> Iterator[LiveServer]:
+    app.state.runtime.database = shared_database
+    with listener.serve(app) as live_server:
         # Tests run the jobs themselves, so that none changes a table in the middle of a test.
         app.state.scheduler.pause()
         yield live_server
@@ -91,9 +113,7 @@ def database(server: LiveServer) -> Database:
 @pytest.fixture
 def client(server: LiveServer) -> Iterator[httpx2.Client]:
     """A signed-out HTTP client."""
-    with httpx2.Client(
-        base_url=server.url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
-    ) as http_client:
+    with create_http_client(server.url) as http_client:
         yield http_client
 
 

@@ -4,6 +4,7 @@ A socket joins one room, named for its session. Each event lists the sessions th
 permitted when it was committed, so no room membership can go stale and leak an event.
 """
 
+import asyncio
 import logging
 from collections.abc import Iterable
 from uuid import UUID
@@ -24,7 +25,7 @@ class SocketHub:
         self.server = socketio.AsyncServer(
             async_mode="asgi",
             client_manager=(
-                socketio.AsyncRedisManager(redis_url, redis_options=redis_options)
+                socketio.AsyncRedisManager(redis_url, "bassinote", redis_options=redis_options)
                 if redis_url
                 else None
             ),
@@ -50,14 +51,8 @@ class SocketHub:
         return set(self._session_id_by_socket_id.values())
 
     async def emit_events(self, events: Iterable[Event]) -> None:
-        for event in events:
-            # python-socketio treats an empty recipient list as a broadcast to every socket.
-            if not event.session_ids:
-                continue
-            rooms = [str(session_id) for session_id in event.session_ids]
-            await self.server.emit(event.name, event.payload, to=rooms)
-            if event.name == SESSION_ENDED_EVENT:
-                await self.disconnect_sessions(set(event.session_ids))
+        # An emit delivers locally and then waits for Redis, which must not delay the next event.
+        await asyncio.gather(*map(self._emit_event, events))
 
     async def disconnect_sessions(self, session_ids: set[UUID]) -> None:
         for socket_id, session_id in list(self._session_id_by_socket_id.items()):
@@ -66,3 +61,12 @@ class SocketHub:
 
     async def close(self) -> None:
         await self.server.shutdown()
+
+    async def _emit_event(self, event: Event) -> None:
+        # python-socketio treats an empty recipient list as a broadcast to every socket.
+        if not event.session_ids:
+            return
+        rooms = [str(session_id) for session_id in event.session_ids]
+        await self.server.emit(event.name, event.payload, to=rooms)
+        if event.name == SESSION_ENDED_EVENT:
+            await self.disconnect_sessions(set(event.session_ids))

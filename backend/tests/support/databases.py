@@ -32,12 +32,10 @@ def create_empty_database(directory: Path) -> Iterator[str]:
             connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-def delete_all_rows(database_url: str) -> None:
-    database = Database(database_url)
+def delete_all_rows(database: Database) -> None:
     with database.begin_write() as connection:
         for table in reversed(metadata.sorted_tables):
             connection.execute(table.delete())
-    database.close()
 
 
 def dump_tables(database: Database) -> dict[str, list[str]]:

@@ -5,11 +5,13 @@ import socket
 import threading
 import time
 from collections.abc import Callable, Coroutine, Iterator
-from contextlib import contextmanager
+from contextlib import AsyncExitStack, contextmanager
 from typing import Concatenate, ParamSpec, TypeVar
 
+import httpx2
 import uvicorn
 from fastapi import FastAPI
+from starlette.types import Receive, Scope, Send
 
 from bassinote.context import Context
 from bassinote.runtime import Runtime
@@ -17,7 +19,9 @@ from bassinote.runtime import Runtime
 P = ParamSpec("P")
 T = TypeVar("T")
 
-WAIT_TIMEOUT_SECONDS = 30
+WAIT_TIMEOUT_SECONDS = 60
+# Longer than the client's, so that the server never closes a connection that is being reused.
+KEEP_ALIVE_SECONDS = 120
 
 
 def wait_until(condition: Callable[[], object], description: str) -> None:
@@ -52,11 +56,38 @@ class LiveServer:
         return self.run(self.runtime.write(service, *args, **kwargs))
 
 
+class Listener:
+    """One uvicorn server that hosts one application after another, since it stops slowly."""
+
+    def __init__(self, loop: asyncio.AbstractEventLoop) -> None:
+        self.url = ""
+        self._loop = loop
+        self._app = FastAPI()
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        await self._app(scope, receive, send)
+
+    @contextmanager
+    def serve(self, app: FastAPI) -> Iterator[LiveServer]:
+        self._app = app
+        server = LiveServer(app, self.url, self._loop)
+        lifespan = AsyncExitStack()
+        server.run(lifespan.enter_async_context(app.router.lifespan_context(app)))
+        try:
+            yield server
+        finally:
+            server.run(lifespan.aclose())
+
+
 @contextmanager
-def run_server(app: FastAPI) -> Iterator[LiveServer]:
-    server = uvicorn.Server(uvicorn.Config(app, host="127.0.0.1", port=0, log_config=None))
-    runner = asyncio.Runner()
-    loop = runner.get_loop()
+def start_listener() -> Iterator[Listener]:
+    runner = asyncio.Runner(loop_factory=asyncio.new_event_loop)
+    listener = Listener(runner.get_loop())
+    server = uvicorn.Server(
+        uvicorn.Config(
+            listener, port=0, lifespan="off", log_config=None, timeout_keep_alive=KEEP_ALIVE_SECONDS
+        )
+    )
 
     def serve() -> None:
         with runner:
@@ -65,9 +96,20 @@ def run_server(app: FastAPI) -> Iterator[LiveServer]:
     thread = threading.Thread(target=serve, daemon=True)
     thread.start()
     try:
-        wait_until(lambda: server.started or not thread.is_alive(), "the server to start")
-        port = server.servers[0].sockets[0].getsockname()[1]
-        yield LiveServer(app, f"http://127.0.0.1:{port}", loop)
+        wait_until(lambda: server.started, "the server to start")
+        listener.url = f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
+        yield listener
     finally:
         server.should_exit = True
         thread.join(WAIT_TIMEOUT_SECONDS)
+
+
+@contextmanager
+def run_server(app: FastAPI) -> Iterator[LiveServer]:
+    with start_listener() as listener, listener.serve(app) as server:
+        yield server
+
+
+def create_http_client(url: str) -> httpx2.Client:
+    # The URL is plain HTTP, and loading the certificate store would take longer than most tests.
+    return httpx2.Client(base_url=url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False, verify=False)
