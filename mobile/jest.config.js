@@ -3,6 +3,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 /** Packages that publish untranspiled source or only ES modules, beyond those jest-expo lists. */
 const TRANSFORMED_PACKAGES = ['@formatjs', '@gorhom', '@shopify/flash-list'];
 
+const SYNC_TEST_DIRECTORIES = ['<rootDir>/test/integration/', '<rootDir>/test/simulation/'];
+
 const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
 
 function createProject(platform) {
@@ -10,6 +12,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.js'],
+    testPathIgnorePatterns: ['/node_modules/', ...SYNC_TEST_DIRECTORIES],
     testEnvironment: '<rootDir>/test/environment.js',
     resolver: '<rootDir>/test/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -24,4 +27,10 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 30_000 };
+/** The sync code against the real server. It has no platform code, so it runs once, in Node. */
+const syncProject = { displayName: 'sync', roots: SYNC_TEST_DIRECTORIES };
+
+module.exports = {
+  projects: [...['ios', 'android'].map(createProject), syncProject],
+  testTimeout: 30_000,
+};

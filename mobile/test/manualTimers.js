@@ -14,6 +14,11 @@ export function createManualTimers(startTime) {
 
     clearTimeout: (timer) => timers.delete(timer),
 
+    /** Moves time on without running a timer, as when a phone sleeps. */
+    skipTime(durationMs) {
+      time += durationMs;
+    },
+
     /** Runs the first timer that is due by `endTime`. Without one, moves there and returns false. */
     runNextTimer(endTime) {
       const [timer] = [...timers].sort((first, second) => first.dueAt - second.dueAt);
@@ -22,7 +27,7 @@ export function createManualTimers(startTime) {
         return false;
       }
       timers.delete(timer);
-      time = timer.dueAt;
+      time = Math.max(time, timer.dueAt);
       timer.callback();
       return true;
     },

@@ -24,7 +24,9 @@ function listLostEntryWrites(entry, restoredEntry, userId) {
   const { clientId, childId, type, occurredAt, endedAt, data, loggedAt, updatedAt } = entry;
   const isAuthor = entry.authorId === userId;
   if (restoredEntry?.deletedAt || (!isAuthor && !restoredEntry)) return [];
-  if (entry.deletedAt) return isAuthor && restoredEntry ? [{ operation: 'deleteEntry' }] : [];
+  if (entry.deletedAt) {
+    return isAuthor && restoredEntry ? [{ operation: 'deleteEntry', occurredAt }] : [];
+  }
 
   const writes = [];
   if (!restoredEntry) {

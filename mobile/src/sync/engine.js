@@ -23,7 +23,8 @@ import { createSerialTask } from './serialTask';
 export const POLL_INTERVAL_MS = 15_000;
 export const REVISION_CHECK_INTERVAL_MS = 60_000;
 
-const STALE_STATE_EVENTS = ['circles:changed', 'child:changed', 'access:revoked'];
+/** Events that only prompt a request. Its reply decides what has changed. */
+const STALE_STATE_EVENTS = ['circles:changed', 'child:changed', 'access:revoked', 'session:ended'];
 
 /**
  * Decides when to send and when to pull.
@@ -115,12 +116,6 @@ export function createSyncEngine(context) {
     return syncNow();
   }
 
-  function handleDisconnect() {
-    // The server closes the socket of an ended session, and a request finds out whether it has.
-    if (socket.active) schedulePoll(POLL_INTERVAL_MS);
-    else schedulePoll(getBackoffDelay(1, getRandomFraction()));
-  }
-
   function start() {
     isRunning = true;
     for (const eventName of Object.keys(RECORD_EVENTS)) {
@@ -128,7 +123,7 @@ export function createSyncEngine(context) {
     }
     for (const eventName of STALE_STATE_EVENTS) socket.on(eventName, syncNow);
     socket.on('connect', syncNow);
-    socket.on('disconnect', handleDisconnect);
+    socket.on('disconnect', scheduleNextCheck);
     socket.connect();
     return syncNow();
   }

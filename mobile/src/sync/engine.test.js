@@ -43,19 +43,22 @@ test('reconnects a socket that the server has closed, once the session proves va
   const diary = await openDiary({ isSocketConnected: true });
 
   diary.socket.disconnect().emit('disconnect');
-  await diary.advanceTime(1_000);
+  await diary.advanceTime(15_000);
 
   expect(diary.socket.active).toBe(true);
 });
 
-test.each(['connect', 'circles:changed', 'child:changed'])('syncs on %s', async (eventName) => {
-  const diary = await openDiary({ isSocketConnected: false });
+test.each(['connect', 'circles:changed', 'child:changed', 'session:ended'])(
+  'syncs on %s',
+  async (eventName) => {
+    const diary = await openDiary({ isSocketConnected: false });
 
-  diary.socket.emit(eventName, {});
-  await waitForIdle();
+    diary.socket.emit(eventName, {});
+    await waitForIdle();
 
-  expect(countChecks(diary)).toBe(1);
-});
+    expect(countChecks(diary)).toBe(1);
+  },
+);
 
 test('does not poll in the background, and syncs on the return to the foreground', async () => {
   const diary = await openDiary({ isSocketConnected: false });
