@@ -18,6 +18,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
-    { name: 'screenshots', testMatch: '*.shots.js', timeout: 300_000 },
+    {
+      name: 'screenshots',
+      testMatch: '*.shots.js',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -5,7 +5,6 @@ import { startNetworkProxy } from './networkProxy';
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
-  deviceScaleFactor: 2,
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',

@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 
 import { databases } from '../src/adapters/databases';
+import { backButton } from './standIns/backButton';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { files } from './standIns/files';
 import { notifications } from './standIns/notifications';
@@ -17,6 +18,7 @@ export const previewAdapters = {
   databases,
   DateTimePicker,
   SheetTextInput: TextInput,
+  backButton,
   share,
   files,
   passkeys,

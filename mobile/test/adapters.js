@@ -1,5 +1,6 @@
 import { Text, TextInput } from 'react-native';
 
+import { backButton } from '../src/adapters/backButton';
 import { createTestDatabases } from './databases';
 
 /** Choose a value with `fireEvent(screen.getByLabelText(label), 'change', date)`. */
@@ -29,6 +30,7 @@ export function createTestAdapters(overrides = {}) {
     databases: createTestDatabases(),
     DateTimePicker,
     SheetTextInput: TextInput,
+    backButton,
     share: {
       shareText: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),

@@ -10,6 +10,7 @@ import { createContext, use } from 'react';
  * @property {typeof import('./databases').databases} databases
  * @property {typeof import('./DateTimePicker').DateTimePicker} DateTimePicker
  * @property {typeof import('react-native').TextInput} SheetTextInput A field inside a sheet.
+ * @property {typeof import('./backButton').backButton} backButton
  * @property {typeof import('./share').share} share
  * @property {typeof import('./files').files} files
  * @property {typeof import('./passkeys').passkeys} passkeys

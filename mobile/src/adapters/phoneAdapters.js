@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { modelName } from 'expo-device';
 
+import { backButton } from './backButton';
 import { databases } from './databases';
 import { DateTimePicker } from './DateTimePicker';
 import { files } from './files';
@@ -17,6 +18,7 @@ export const phoneAdapters = {
   databases,
   DateTimePicker,
   SheetTextInput: BottomSheetTextInput,
+  backButton,
   share,
   files,
   passkeys,

@@ -1,10 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAdapters } from '../adapters/AdaptersContext';
 import { useBottomInset } from '../navigation/useBottomClearance';
 import { createUseStyles, useTheme } from '../theme';
 import { askToDiscardChanges } from './Confirmation';
@@ -20,6 +21,7 @@ export const SheetContext = createContext(false);
 export function Sheet({ label, isDirty = false, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { backButton } = useAdapters();
   const { motion, spacing } = useTheme();
   const { height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.sm;
@@ -46,16 +48,12 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
   useEffect(() => {
     isMountedRef.current = true;
     modalRef.current.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestCloseRef.current();
-      return true;
-    });
     return () => {
       isMountedRef.current = false;
-      subscription.remove();
       Keyboard.dismiss();
     };
   }, []);
+  useEffect(() => backButton.addListener(() => requestCloseRef.current()), [backButton]);
 
   return (
     <BottomSheetModal

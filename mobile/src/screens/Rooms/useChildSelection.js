@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { canLog } from '../../domain/permissions';
 import { useActiveChildren } from '../../hooks/useSelectedChild';
 
 /** The state of "Log for several", in which the list's cards are checkboxes. */
 export function useChildSelection() {
+  const { backButton } = useAdapters();
   const [chosenIds, setChosenIds] = useState(null);
   const isActive = chosenIds !== null;
   // A chosen child can be archived or revoked from another phone.
@@ -30,15 +31,12 @@ export function useChildSelection() {
   useFocusEffect(
     useCallback(() => {
       if (!isActive) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        stopSelecting();
-        return true;
-      });
+      const removeListener = backButton.addListener(stopSelecting);
       return () => {
-        subscription.remove();
+        removeListener();
         stopSelecting();
       };
-    }, [isActive, stopSelecting]),
+    }, [backButton, isActive, stopSelecting]),
   );
 
   return { isActive, selectedIds, startSelecting, stopSelecting, toggleChild, toggleChildren };

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { isConnectionError } from '../../api/ApiError';
 import limits from '../../api/limits.json';
 import { Button } from '../../components/Button';
@@ -20,19 +21,14 @@ export function CodeStep({ email, onBack }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { sizes } = useTheme();
+  const { backButton } = useAdapters();
   const verifyCode = useVerifyCode();
   const requestCode = useRequestCode();
   const [code, setCode] = useState('');
   const [codeError, setCodeError] = useState(null);
   const [resendCount, setResendCount] = useState(0);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useEffect(() => backButton.addListener(onBack), [backButton, onBack]);
 
   const submitCode = (enteredCode) => {
     if (enteredCode.length < limits.signInCodeLength) {
