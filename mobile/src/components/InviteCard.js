@@ -6,12 +6,14 @@ import QRCode from 'react-native-qrcode-svg';
 import { useAdapters } from '../adapters/AdaptersContext';
 import { createInviteLink, formatInviteCode } from '../domain/inviteCode';
 import { useAccessText } from '../hooks/useAccessText';
-import { createUseStyles, useTheme } from '../theme';
+import { applyOpacity, createUseStyles, useTheme } from '../theme';
 import { inviteSizes } from '../theme/inviteSizes';
 import { Button } from './Button';
 import { Card } from './Card';
 import { showErrorToast, showToast } from './Toast';
 import { Typography } from './Typography';
+
+const BORDER_OPACITY = 0.45;
 
 function InviteQrCode({ code }) {
   const { t } = useTranslation();
@@ -92,7 +94,7 @@ export function InviteCard({ invite, hasQrCode = true, children }) {
 }
 
 const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
-  card: { borderRadius: radii.tile, borderColor: colors.accent },
+  card: { borderRadius: radii.tile, borderColor: applyOpacity(colors.accent, BORDER_OPACITY) },
   summary: { gap: spacing.sm },
   qrCode: {
     alignSelf: 'center',

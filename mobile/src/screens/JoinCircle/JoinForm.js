@@ -18,8 +18,9 @@ import { showToast } from '../../components/Toast';
 import { Typography } from '../../components/Typography';
 import { formatInviteCode, parseInviteCode } from '../../domain/inviteCode';
 import { useRedeemInvite } from '../../hooks/useInvites';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useOpenChild } from '../../hooks/useSelectedChild';
-import { createUseStyles, maxFontScales } from '../../theme';
+import { createUseStyles } from '../../theme';
 
 function createCodeSchema(t) {
   const message = t('people.join.incomplete', { count: limits.inviteCodeLength });
@@ -29,6 +30,7 @@ function createCodeSchema(t) {
 export function JoinForm({ initialCode }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const openChild = useOpenChild();
   const redemption = useRedeemInvite();
@@ -99,8 +101,9 @@ export function JoinForm({ initialCode }) {
           autoCorrect={false}
           spellCheck={false}
           returnKeyType="join"
-          maxFontSizeMultiplier={maxFontScales.tabBar}
-          inputStyle={styles.code}
+          // The code is already twice the body size, and any larger it would not fit the field.
+          allowFontScaling={false}
+          inputStyle={[styles.code, isCompact && styles.compactCode]}
         />
         {isInviteInvalid && (
           <Typography variant="secondary" color="textSecondary">
@@ -121,4 +124,5 @@ export function JoinForm({ initialCode }) {
 const useStyles = createUseStyles(({ colors, spacing, typography }) => ({
   introduction: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   code: { ...typography.code, lineHeight: undefined, color: colors.accent, textAlign: 'center' },
+  compactCode: { fontSize: typography.title.fontSize, letterSpacing: spacing.xxs },
 }));

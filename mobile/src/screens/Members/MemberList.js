@@ -10,6 +10,7 @@ import { isOwner } from '../../domain/permissions';
 import { useAccessText } from '../../hooks/useAccessText';
 import { useCurrentUser } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { roleStyles } from '../../theme/roleStyles';
 import { MemberSheet } from './MemberSheet';
 
@@ -23,11 +24,13 @@ function MemberRow({ member, isSelf, onPress }) {
   const { joinDetails } = useFormat();
   const { describeChildren } = useAccessText();
   const name = getMemberName(member);
+  // Where the tag would squeeze the name, the subtitle names the role instead.
+  const hasTag = !useIsCompact();
 
   const describeMembership = (membership) =>
-    membership.role === member.role
+    hasTag && membership.role === member.role
       ? describeChildren(membership)
-      : t('people.members.otherRole', {
+      : t('people.members.roleWithChildren', {
           role: t(`people.role.${membership.role}`),
           children: describeChildren(membership),
         });
@@ -38,7 +41,9 @@ function MemberRow({ member, isSelf, onPress }) {
       title={isSelf ? t('people.members.you', { name }) : name}
       subtitle={joinDetails(member.memberships.map(describeMembership))}
       trailing={
-        <Tag label={t(`people.role.${member.role}`)} color={roleStyles[member.role].color} />
+        hasTag ? (
+          <Tag label={t(`people.role.${member.role}`)} color={roleStyles[member.role].color} />
+        ) : undefined
       }
       onPress={onPress}
     />
