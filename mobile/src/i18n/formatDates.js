@@ -85,7 +85,6 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
     formatShortDay,
     formatLongDay: createFormatter({ weekday: 'long', month: 'long', day: 'numeric' }),
     formatWeekday: createFormatter({ weekday: 'short' }),
-    formatWeekdayInitial: createFormatter({ weekday: 'narrow' }),
     formatBirthDate: (birthDate) => formatLongDate(parseDateKey(birthDate)),
   };
 }
