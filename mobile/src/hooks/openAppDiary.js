@@ -53,7 +53,10 @@ export async function openAppDiary({ adapters, api, token, userId }) {
     AppState.addEventListener('change', (state) => engine.setForeground(state === 'active')),
     addNetworkStateListener(() => engine.retryNow()),
   ];
-  socket.on('circles:changed', () => queryClient.invalidateQueries({ queryKey: ['server'] }));
+  // A new connection follows a gap in which a query may have failed or missed a change.
+  for (const eventName of ['circles:changed', 'connect']) {
+    socket.on(eventName, () => queryClient.invalidateQueries({ queryKey: ['server'] }));
+  }
   engine.start();
 
   /** @param {'expired' | 'signedOut' | 'accountDeleted' | null} endReason */
