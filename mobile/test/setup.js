@@ -1,7 +1,10 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
 setUpTests();
+// A first render also transforms the modules that load lazily, which outlasts the default second.
+configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

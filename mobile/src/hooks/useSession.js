@@ -58,14 +58,14 @@ export const useSession = create((set, get) => {
       set({ ...session, status: 'signedIn', signInUser: user, isExpired: false, endReason: null });
     },
 
-    async signOut({ isAccountDeleted = false } = {}) {
+    async signOut() {
       const { adapters, token } = get();
-      if (token && !isAccountDeleted) {
+      if (token) {
         // Offline, the session stays in the list of devices, but its token is gone from the phone.
         const api = createApiClient({ baseUrl: adapters.apiUrl, token });
         api.post('/auth/sign-out').catch(() => {});
       }
-      await endSession(isAccountDeleted ? 'accountDeleted' : 'signedOut');
+      await endSession('signedOut');
     },
 
     /**

@@ -71,10 +71,12 @@ describe('ending', () => {
     return setup;
   }
 
-  async function signOut(options) {
-    await act(() => getSession().signOut(options));
+  async function endSession(runAction) {
+    await act(runAction);
     await act(() => new Promise(setImmediate));
   }
+
+  const signOut = () => endSession(() => getSession().signOut());
 
   async function countRows({ databases }, table) {
     const connection = await databases.openDatabase(getDatabaseName('rosa'));
@@ -110,7 +112,15 @@ describe('ending', () => {
   test('deleting the account deletes unsent entries too', async () => {
     const { adapters } = await renderDiaryWithUnsentEntry();
 
-    await signOut({ isAccountDeleted: true });
+    await endSession(() => getSession().deleteAccount(async () => {}));
+
+    expect(await countRows(adapters, 'sqlite_schema')).toBe(0);
+  });
+
+  test('a request refused while the account is being deleted keeps no data', async () => {
+    const { adapters } = await renderDiaryWithUnsentEntry();
+
+    await endSession(() => getSession().deleteAccount(() => getSession().expireSession('token')));
 
     expect(await countRows(adapters, 'sqlite_schema')).toBe(0);
   });

@@ -1,4 +1,5 @@
 export const accountSizes = {
+  taglineMaxWidth: 270,
   codeBoxHeight: 60,
   caret: { width: 2, height: 24 },
   toggleTrack: { width: 46, height: 28 },

@@ -2,27 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
 import { FieldMessage } from '../../components/FieldMessage';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { StackHeading } from '../../components/StackHeading';
 import { showToast } from '../../components/Toast';
 import { useDeleteAccount, useSoleOwnedCircles } from '../../hooks/useAccountDeletion';
 import { useUnsentWrites } from '../../hooks/useSyncStatus';
+import { createUseStyles } from '../../theme';
 import { CircleChoice } from './CircleChoice';
 import { DeletionDialog } from './DeletionDialog';
 import { ExportSection } from './ExportSection';
 
 function DeletionSummary() {
   const { t } = useTranslation();
+  const styles = useStyles();
   const unsentCount = useUnsentWrites().writes.length;
   return (
     <>
-      <RowGroup>
+      <Card style={styles.summary}>
         <Row
           icon="person-remove-outline"
           iconColor="note"
@@ -34,7 +36,7 @@ function DeletionSummary() {
           title={t('settings.deletion.keptTitle')}
           subtitle={t('settings.deletion.keptMessage')}
         />
-      </RowGroup>
+      </Card>
       {unsentCount > 0 && (
         <Notice
           icon="cloud-upload-outline"
@@ -116,3 +118,7 @@ export function DeleteAccountScreen() {
     </Screen>
   );
 }
+
+const useStyles = createUseStyles(({ spacing }) => ({
+  summary: { gap: spacing.xs, paddingVertical: spacing.sm },
+}));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { askConfirmation } from '../../components/Confirmation';
 import { ErrorState } from '../../components/ErrorState';
 import { FieldMessage } from '../../components/FieldMessage';
+import { IconButton } from '../../components/IconButton';
 import { LoadingState } from '../../components/LoadingState';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -31,12 +31,10 @@ function SignOutDeviceButton({ sessionId, name }) {
     );
   };
   return (
-    <Button
-      variant="secondary"
-      isCompact
-      label={t('settings.signOut')}
-      aria-label={t('settings.devices.signOut', { name })}
-      isLoading={signOutDevice.isPending}
+    <IconButton
+      icon="log-out-outline"
+      label={t('settings.devices.signOut', { name })}
+      disabled={signOutDevice.isPending}
       onPress={requestSignOut}
     />
   );

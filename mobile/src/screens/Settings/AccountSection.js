@@ -5,6 +5,7 @@ import { askConfirmation } from '../../components/Confirmation';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { hideToast } from '../../components/Toast';
 import { useFormat } from '../../hooks/useFormat';
 import { usePasskeys } from '../../hooks/usePasskeys';
 import { useSession } from '../../hooks/useSession';
@@ -27,7 +28,10 @@ export function AccountSection({ unsentCount }) {
       cancelLabel: t('settings.staySignedIn'),
     });
   const requestSignOut = async () => {
-    if (unsentCount === 0 || (await askToSignOut())) await signOut();
+    if (unsentCount > 0 && !(await askToSignOut())) return;
+    // A toast can name a child, and its Undo needs the diary that is about to close.
+    hideToast();
+    await signOut();
   };
 
   return (

@@ -5,11 +5,14 @@ import { BrandMark } from '../../components/BrandMark';
 import { IconTile } from '../../components/IconTile';
 import { Typography } from '../../components/Typography';
 import { ENTRY_TYPES } from '../../domain/entryDefaults';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { createUseStyles, entryIcons } from '../../theme';
+import { accountSizes } from '../../theme/accountSizes';
 
 export function BrandIntroduction() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.introduction}>
       <BrandMark />
@@ -21,11 +24,13 @@ export function BrandIntroduction() {
           {t('signIn.tagline')}
         </Typography>
       </View>
-      <View style={styles.entryTypes}>
-        {ENTRY_TYPES.map((type) => (
-          <IconTile key={type} icon={entryIcons[type]} color={type} />
-        ))}
-      </View>
+      {!isCompact && (
+        <View style={styles.entryTypes}>
+          {ENTRY_TYPES.map((type) => (
+            <IconTile key={type} icon={entryIcons[type]} color={type} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -35,8 +40,8 @@ const useStyles = createUseStyles(({ spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingVertical: spacing.lg,
+    padding: spacing.sm,
   },
-  text: { gap: spacing.sm, paddingRight: spacing.xxl },
-  entryTypes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  text: { gap: spacing.sm, maxWidth: accountSizes.taglineMaxWidth },
+  entryTypes: { flexDirection: 'row', gap: spacing.sm },
 }));

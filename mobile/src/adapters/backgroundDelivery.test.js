@@ -1,0 +1,50 @@
+import { BackgroundTaskResult } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import { createTestAdapters } from '../../test/adapters';
+import { createStubServer, serveStub } from '../../test/stubServer';
+import { defineBackgroundDelivery } from './backgroundDelivery';
+
+jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1, Failed: 2 } }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+
+const NOTIFICATION = { id: '1', childId: 'mila', title: 'Mila', body: 'A feed was logged.' };
+
+let server;
+let listener;
+let adapters;
+
+function runTask() {
+  defineBackgroundDelivery(adapters);
+  const [, task] = defineTask.mock.lastCall;
+  return task();
+}
+
+beforeEach(async () => {
+  server = createStubServer();
+  server.intercept = ({ method }) => (method === 'get' ? [NOTIFICATION] : {});
+  listener = await serveStub(server);
+  adapters = createTestAdapters({ apiUrl: listener.url });
+  await adapters.tokenStore.setToken('token');
+});
+
+afterEach(() => listener.close());
+
+test('the task shows what the server holds, with no app mounted', async () => {
+  expect(await runTask()).toBe(BackgroundTaskResult.Success);
+  expect(adapters.notifications.showNotification).toHaveBeenCalledWith(NOTIFICATION);
+});
+
+test('signed out, the task makes no request', async () => {
+  await adapters.tokenStore.deleteToken();
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Success);
+  expect(server.requests).toEqual([]);
+});
+
+test('the task reports a failure when the server is unreachable', async () => {
+  server.isReachable = false;
+
+  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+});
