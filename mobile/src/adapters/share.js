@@ -13,9 +13,6 @@ const IOS_PAGE_MARGINS = {
   left: REPORT_PAGE_MARGIN,
 };
 
-// In points. Android takes its margins from the document's @page rule.
-const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
-
 /**
  * The receiving app may read a file after the share sheet closes, so the previous file is deleted
  * only when the next one is shared.
