@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAdapters } from '../../adapters/AdaptersContext';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FieldMessage } from '../../components/FieldMessage';
@@ -20,6 +21,8 @@ export function ConflictScreen({ conflicts, mutation, onSave, onBack }) {
   const [choices, setChoices] = useState({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   useAnnouncement(t('child.conflict.message'));
+  const { backButton } = useAdapters();
+  useEffect(() => backButton.addListener(onBack), [backButton, onBack]);
 
   const getChoice = ({ field, both }) => choices[field] ?? (both === undefined ? null : 'both');
   const isComplete = conflicts.every(getChoice);
@@ -30,7 +33,7 @@ export function ConflictScreen({ conflicts, mutation, onSave, onBack }) {
     onSave(Object.fromEntries(conflicts.map((item) => [item.field, item[getChoice(item)]])));
   }
 
-  const backButton = <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />;
+  const headingButton = <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />;
   const footer = (
     <>
       {isSubmitted && !isComplete && <FieldMessage error={t('child.form.invalid')} />}
@@ -40,7 +43,7 @@ export function ConflictScreen({ conflicts, mutation, onSave, onBack }) {
   );
   return (
     <Screen
-      header={<Heading leading={backButton} title={t('child.conflict.title')} />}
+      header={<Heading leading={headingButton} title={t('child.conflict.title')} />}
       footer={footer}
     >
       <Notice icon="git-compare-outline" message={t('child.conflict.message')} />

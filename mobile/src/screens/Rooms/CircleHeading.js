@@ -7,6 +7,9 @@ import { useAuthorName, useCircles } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
 import { useActiveChildren } from '../../hooks/useSelectedChild';
 
+// A longer name takes a smaller size, so that it doesn't push the children off the screen.
+const LONG_NAME_LENGTH = 24;
+
 /** Returns "4 children · Rosa is on shift". */
 function useCircleSummary(circle) {
   const { t } = useTranslation();
@@ -41,7 +44,7 @@ export function CircleHeading({ circle, variant, membersLabel, action }) {
   );
   return (
     <Heading
-      variant={variant}
+      variant={circle.name.length > LONG_NAME_LENGTH ? 'cardTitle' : variant}
       title={circle.name}
       subtitle={useCircleSummary(circle)}
       trailing={buttons}

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useEffect, useEffectEvent, useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -22,6 +22,7 @@ export const DraggableChildCard = memo(function DraggableChildCard({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const gestureId = useId();
   const gesture = useMemo(() => {
     const { originY, offsetY, startDrag, endDrag } = controller;
     return Gesture.Pan()
@@ -30,11 +31,15 @@ export const DraggableChildCard = memo(function DraggableChildCard({
       .onStart((event) => {
         originY.set(event.absoluteY);
         offsetY.set(0);
-        scheduleOnRN(startDrag, index, event.y);
+        scheduleOnRN(startDrag, gestureId, index, event.y);
       })
       .onUpdate((event) => offsetY.set(event.absoluteY - originY.get()))
-      .onEnd((_event, isReleased) => scheduleOnRN(endDrag, isReleased));
-  }, [controller, index]);
+      .onEnd((_event, isReleased) => scheduleOnRN(endDrag, gestureId, isReleased));
+  }, [controller, gestureId, index]);
+
+  // A gesture reports no end when a change from another phone removes its card.
+  const cancelDrag = useEffectEvent(() => controller.endDrag(gestureId, false));
+  useEffect(() => () => cancelDrag(), []);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -23,6 +23,8 @@ const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
 // Otherwise the list scrolls after its first visible card when that child changes room.
 const NO_SCROLL_ANCHORING = { disabled: true };
+// Each mounted card reads its child's status, so the buffer beyond the screen stays small.
+const DRAW_DISTANCE = 120;
 
 export function RoomList({ header, selection, openSheet }) {
   const styles = useStyles();
@@ -109,6 +111,7 @@ export function RoomList({ header, selection, openSheet }) {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{ paddingBottom: isSelecting ? 0 : bottomClearance }}

@@ -15,10 +15,11 @@ function EmptyStatus({ childId }) {
   const loggedDayCount = useLoggedDayCount(childId).data;
   if (!sync || loggedDayCount === undefined) return null;
 
-  const emptyText = sync.hasRecent ? t('rooms.status.nothingLogged') : t('rooms.status.notSynced');
+  const emptyText =
+    loggedDayCount > 0 ? t('rooms.status.noFeedOrSleep') : t('rooms.status.nothingLogged');
   return (
     <Typography variant="secondary" color="textSecondary">
-      {loggedDayCount > 0 ? t('rooms.status.noFeedOrSleep') : emptyText}
+      {sync.hasRecent ? emptyText : t('rooms.status.notSynced')}
     </Typography>
   );
 }

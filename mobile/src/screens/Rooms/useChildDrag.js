@@ -5,6 +5,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { findDropGroup, getScrollVelocity } from './dragGeometry';
 
 const MIN_DRAG_DISTANCE = 12;
+// Caps the scroll step of a slow frame, so that the list never jumps past a room.
+const MAX_FRAME_MS = 50;
 
 /**
  * Tracks a child's card as it is dragged over a FlashList. Drop targets come from the list's own
@@ -46,7 +48,7 @@ export function useChildDrag({ listRef, bottomClearance, onDrop, onHold }) {
         viewportHeight: list.getWindowSize().height - bottomClearance,
       });
       if (velocity !== 0 && Math.abs(offsetY.get()) >= MIN_DRAG_DISTANCE) {
-        const distance = velocity * (time - (previousTime ?? time));
+        const distance = velocity * Math.min(time - (previousTime ?? time), MAX_FRAME_MS);
         list.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + distance) });
       }
       setTargetGroup(findTarget(drag));
@@ -61,21 +63,27 @@ export function useChildDrag({ listRef, bottomClearance, onDrop, onHold }) {
       originY,
       offsetY,
       /** `grabY` is the pointer's position within the card at `index`. */
-      startDrag(index, grabY) {
+      startDrag(gestureId, index, grabY) {
         if (dragRef.current) return;
         const list = listRef.current;
         const cardY =
           list.getLayout(index).y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-        dragRef.current = { child: list.props.data[index].child, cardY, startY: cardY + grabY };
+        dragRef.current = {
+          gestureId,
+          child: list.props.data[index].child,
+          cardY,
+          startY: cardY + grabY,
+        };
         setDrag(dragRef.current);
         Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
       },
-      endDrag(isReleased) {
+      endDrag(gestureId, isReleased) {
         const endedDrag = dragRef.current;
+        if (endedDrag?.gestureId !== gestureId) return;
         dragRef.current = null;
         setDrag(null);
         setTargetGroup(null);
-        if (!endedDrag || !isReleased) return;
+        if (!isReleased) return;
 
         const group = findTarget(endedDrag);
         if (group) onDrop(endedDrag.child, group);
