@@ -12,8 +12,12 @@ import {
 
 const FULL_HEIGHT = 1640;
 
-test('a week and a month', async ({ demo, openDevice }) => {
-  const device = await openDevice(demo.owner);
+test('a week and a month', async ({ backend, openDevice }) => {
+  const owner = await backend.createAccount();
+  const child = await backend.createChild(owner, { name: 'Mila Okafor' });
+  await backend.createChild(owner, { name: 'Noah Berg', circleId: child.circleId });
+  await backend.createHistory(child, 30);
+  const device = await openDevice(owner);
   const { page } = device;
   await openPatterns(page);
   await expect(getChart(page, 'Sleep')).toBeVisible();
