@@ -11,6 +11,10 @@ async function registerPasskey({ backend, openDevice }) {
   await tapSettingsRow(page, 'Passkeys');
   await page.getByRole('button', { name: 'Add a passkey' }).click();
   await expect(page.getByText('Browser preview')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add a passkey' })).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
   return page;
 }
 

@@ -8,6 +8,7 @@ from bassinote.jobs import delete_expired_rows
 from dev.push import RecordingPushSender
 from tests.support.api import Api, Daycare, Json, read_json
 from tests.support.databases import dump_tables
+from tests.support.imports import build_file, import_file
 from tests.support.notifications import (
     FEED,
     MEDICINE,
@@ -90,6 +91,16 @@ def test_repeated_request_notifies_once(api: Api, daycare: Daycare) -> None:
         run_notification_job(api.server)
 
     assert list_notification_bodies(daycare.parent) == ["A feed was logged."]
+
+
+def test_import_notifies_nobody(server: LiveServer, daycare: Daycare) -> None:
+    opt_in(daycare.parent, *ALL_TOPICS)
+    content = build_file("Feed,2026-03-10 11:00,,,Formula,Bottle,90ml,")
+
+    import_file(daycare.owner, daycare.child_id, content)
+    run_notification_job(server)
+
+    assert list_notification_bodies(daycare.parent) == []
 
 
 def test_handoff_of_two_children_tells_a_parent_only_of_theirs(

@@ -21,6 +21,13 @@ export function useUnsentWrites() {
   return { writes: data ?? EMPTY_LIST, ...queueActions };
 }
 
+/** Returns a function that counts the unsent writes on disk, for a decision that cannot be stale. */
+export function useCountUnsentWrites() {
+  const { database, userId } = useDiary();
+  return async () =>
+    (await database.read((connection) => listUnsentWrites(connection, userId))).length;
+}
+
 /** The children that the user has lost access to, until the user dismisses the notice. */
 export function useRevokedChildren() {
   const { database, queryClient } = useDiary();

@@ -10,16 +10,18 @@ import { useFormat } from '../../hooks/useFormat';
 import { usePasskeys } from '../../hooks/usePasskeys';
 import { useSession } from '../../hooks/useSession';
 import { useArePasskeysAvailable } from '../../hooks/useSignIn';
+import { useCountUnsentWrites } from '../../hooks/useSyncStatus';
 
-export function AccountSection({ unsentCount }) {
+export function AccountSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormat();
   const signOut = useSession((state) => state.signOut);
+  const countUnsentWrites = useCountUnsentWrites();
   const arePasskeysAvailable = useArePasskeysAvailable();
   const passkeyCount = usePasskeys().data?.length ?? 0;
 
-  const askToSignOut = () =>
+  const askToSignOut = (unsentCount) =>
     askConfirmation({
       icon: 'cloud-upload-outline',
       title: t('settings.signOutTitle'),
@@ -28,7 +30,8 @@ export function AccountSection({ unsentCount }) {
       cancelLabel: t('settings.staySignedIn'),
     });
   const requestSignOut = async () => {
-    if (unsentCount > 0 && !(await askToSignOut())) return;
+    const unsentCount = await countUnsentWrites();
+    if (unsentCount > 0 && !(await askToSignOut(unsentCount))) return;
     // A toast can name a child, and its Undo needs the diary that is about to close.
     hideToast();
     await signOut();

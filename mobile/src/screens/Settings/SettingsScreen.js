@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }) {
       )}
       <PreferencesSection />
       <NotificationsSection />
-      <AccountSection unsentCount={unsentCount} />
+      <AccountSection />
     </Screen>
   );
 }
