@@ -13,6 +13,7 @@ AnyRow = Row[*tuple[Any, ...]]
 READER_COUNT = 4
 POSTGRESQL_WRITER_COUNT = 8
 SQLITE_BUSY_TIMEOUT_SECONDS = 10
+SQLITE_WRITER_CACHE_KIB = 32 * 1024
 POSTGRESQL_CONNECT_TIMEOUT_SECONDS = 5
 
 
@@ -48,6 +49,11 @@ def create_sqlite_engine(url: URL, pool_size: int, begin_statement: str) -> Engi
     return engine
 
 
+def enlarge_page_cache(driver_connection: sqlite3.Connection, _record: object) -> None:
+    """With the default of 2 MB, a large import spills pages to disk while it holds the lock."""
+    driver_connection.execute(f"PRAGMA cache_size=-{SQLITE_WRITER_CACHE_KIB}")
+
+
 def create_postgresql_engine(url: URL, pool_size: int, isolation_level: str) -> Engine:
     return create_engine(
         url,
@@ -73,6 +79,7 @@ class Database:
             self.writer_count = 1
             self.read_engine = create_sqlite_engine(url, READER_COUNT, "BEGIN")
             self.write_engine = create_sqlite_engine(url, self.writer_count, "BEGIN IMMEDIATE")
+            event.listen(self.write_engine, "connect", enlarge_page_cache)
         else:
             self.writer_count = POSTGRESQL_WRITER_COUNT
             self.read_engine = create_postgresql_engine(url, READER_COUNT, "REPEATABLE READ")

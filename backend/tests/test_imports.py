@@ -140,6 +140,17 @@ def test_pull_after_an_import_returns_its_entries_and_later_ones(daycare: Daycar
     assert [entry["revision"] for entry in page["entries"]] == [2, 3, 4]
 
 
+def test_pull_after_a_longer_export_returns_its_new_rows_and_later_ones(daycare: Daycare) -> None:
+    import_file(daycare.owner, daycare.child_id, HISTORY)
+    cursor = daycare.parent.pull(daycare.child_id)["cursor"]
+
+    import_file(daycare.owner, daycare.child_id, build_file(BOTTLE, SLEEP, DIAPER))
+    daycare.helper.create_entry(daycare.child_id, type="mood", data={"level": 3})
+
+    page = daycare.parent.pull(daycare.child_id, since=cursor)
+    assert [entry["type"] for entry in page["entries"]] == ["diaper", "mood"]
+
+
 def test_import_sends_one_event_to_the_childs_viewers_only(daycare: Daycare, api: Api) -> None:
     daycare.owner.create_entry(daycare.child_id)
     parent_socket = api.connect_socket(daycare.parent)

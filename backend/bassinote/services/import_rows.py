@@ -11,6 +11,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
+    CTE,
     JSON,
     ColumnElement,
     Connection,
@@ -29,7 +30,7 @@ from bassinote.importers.parser import ParsedEntry
 from bassinote.models import entries, handoffs, home_notes
 from bassinote.models.base import UtcDateTime
 
-# The order of the values in each encoded row.
+# The order of the values in each encoded row. `revision` holds the row's index in the file.
 ENCODED_COLUMNS = (
     entries.c.id,
     entries.c.client_id,
@@ -39,6 +40,7 @@ ENCODED_COLUMNS = (
     entries.c.ended_at,
     entries.c.data,
     entries.c.imported_author_name,
+    entries.c.revision,
 )
 
 
@@ -48,16 +50,17 @@ def encode_entries(parsed_entries: Sequence[ParsedEntry]) -> str:
     client_ids = sorted(uuid4().hex for _ in parsed_entries)
     rows = [
         (
-            entry_id,
-            client_id,
+            entry_ids[index],
+            client_ids[index],
             entry.key.hex,
             entry.values.type,
             _encode_instant(entry.values.occurred_at),
             _encode_instant(entry.values.ended_at),
-            json.dumps(entry.values.data),
+            json.dumps(entry.values.data, ensure_ascii=False),
             entry.author_name,
+            index,
         )
-        for entry_id, client_id, entry in zip(entry_ids, client_ids, parsed_entries, strict=True)
+        for index, entry in enumerate(parsed_entries)
     ]
     return json.dumps(rows, ensure_ascii=False)
 
@@ -87,7 +90,7 @@ def _encode_instant(instant: datetime | None) -> str | None:
     return instant.replace(tzinfo=None).isoformat(" ", "microseconds") if instant else None
 
 
-def _decode_rows(connection: Connection, encoded_entries: str) -> Subquery:
+def _decode_rows(connection: Connection, encoded_entries: str) -> CTE:
     is_sqlite = connection.dialect.name == "sqlite"
     document = literal(encoded_entries, Text)
     elements = (
@@ -99,9 +102,10 @@ def _decode_rows(connection: Connection, encoded_entries: str) -> Subquery:
     for index, target in enumerate(ENCODED_COLUMNS):
         text = row[index].as_string()
         if is_sqlite:
-            # SQLite stores all of these types as the text that they already are.
+            # SQLite stores all of these types as the values that they already are.
             values.append(type_coerce(text, target.type).label(target.name))
         else:
             suffix = "Z" if isinstance(target.type, UtcDateTime) else ""
             values.append(cast(text.concat(suffix), target.type).label(target.name))
-    return select(*values).subquery("file_rows")
+    # Without MATERIALIZED, a value is extracted again for each expression that uses it.
+    return select(*values).cte("file_rows").prefix_with("MATERIALIZED")

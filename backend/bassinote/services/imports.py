@@ -83,7 +83,7 @@ def create_import(context: UserContext, child_id: UUID, prepared: PreparedImport
             last_occurred_at=summary.last_occurred_at,
         )
     )
-    allocate_revisions(context, child_id, summary.entry_count)
+    allocate_revisions(context, child_id, len(prepared.parsed_file.entries))
     emit_child_changed(context, child_id)
     return summary.model_copy(update={"id": import_id})
 
@@ -136,7 +136,7 @@ def insert_entries(
 ) -> None:
     """Insert the new rows with the child's next revisions, which the caller then allocates."""
     new_rows = select_new_rows(context.connection, child_id, encoded_entries)
-    current_revision = allocate_revisions(context, child_id, count=0).start - 1
+    first_revision = allocate_revisions(context, child_id, count=0).start
     # An edit may move an entry within 24 hours before logged_at, so that is the entry's own time.
     logged_at = func.coalesce(new_rows.c.ended_at, new_rows.c.occurred_at)
     values = {
@@ -148,7 +148,7 @@ def insert_entries(
         "logged_at": logged_at,
         "updated_at": logged_at,
         "is_end_unknown": and_(new_rows.c.type == EntryType.SLEEP, new_rows.c.ended_at.is_(None)),
-        "revision": func.row_number().over() + current_revision,
+        "revision": new_rows.c.revision + first_revision,
     }
     context.connection.execute(insert(entries).from_select(list(values), select(*values.values())))
 
