@@ -129,10 +129,18 @@ test('members states', async ({ backend, openDevice }) => {
   await capture('people/members-offline-last-owner');
 });
 
-test('own access', async ({ demo, openDevice }) => {
-  const { code } = await inviteToDemo(demo, 'helper', ['Leo']);
-  await demo.parent.api.post('/invites/redeem', { code });
-  const { page, capture } = await openDevice(demo.parent);
+test('own access', async ({ backend, openDevice }) => {
+  const owner = await backend.createAccount();
+  const { id: circleId } = await owner.api.post('/circles', { name: 'Little Oaks' });
+  const [leo, ...ownChildren] = await Promise.all(
+    ['Leo Kim', 'Mila Okafor', 'Ada Okafor'].map((name) =>
+      backend.createChild(owner, { name, circleId }),
+    ),
+  );
+  const parent = await backend.createMember('parent', ownChildren, 'Priya');
+  const { code } = await createInvite(owner, 'helper', [leo]);
+  await parent.api.post('/invites/redeem', { code });
+  const { page, capture } = await openDevice(parent);
   await page.getByRole('tab', { name: 'Rooms' }).click();
   await openMembers(page);
   await waitForHeading(page, 'Your access');
@@ -141,7 +149,7 @@ test('own access', async ({ demo, openDevice }) => {
   await waitForHeading(page, 'Leave Little Oaks?');
   await capture('people/leave');
   await getButton(page, 'Cancel').click();
-  await revokeMember(demo.owner, demo.circleId, demo.parent);
+  await revokeMember(owner, circleId, parent);
   await waitForHeading(page, 'You no longer have access to this circle');
   await capture('people/no-access');
 });
