@@ -102,7 +102,9 @@ def create_controlled_app(database_url: str) -> FastAPI:
 
 
 def main(directory: Path) -> None:
-    configure_logging(logging.ERROR)
+    configure_logging(logging.WARNING)
+    # A `flush` can cross the disconnection of an ended session, which Socket.IO warns about.
+    logging.getLogger("socketio").setLevel(logging.ERROR)
     database_url = f"sqlite:///{directory / DATABASE_FILE_NAME}"
     backup_path = directory / "backup"
     upgrade_database(database_url)

@@ -11,8 +11,9 @@ export const REQUEST_FAULTS = {
   },
 
   async repeatedRequest(exchange) {
+    if (!exchange.isWrite) return false;
     await exchange.execute();
-    await exchange.execute();
+    exchange.duplicate();
     return true;
   },
 

@@ -26,7 +26,7 @@ function createExchange(world, device, config, settle) {
     description: `${device.name} ${config.method} ${config.url}`,
     isWrite: config.method !== 'get',
     outcome: null,
-    /** Whether the process that sent it has died. */
+    /** Whether no app waits for its outcome. */
     isAbandoned: false,
 
     async execute(extraHeaders) {
@@ -37,6 +37,13 @@ function createExchange(world, device, config, settle) {
       );
       const status = exchange.outcome.error?.response?.status;
       if (status >= 500) throw new Error(`The server answered ${status}: ${exchange.description}`);
+    },
+
+    /** Puts a copy in flight, which the server executes at some later step and nobody awaits. */
+    duplicate() {
+      world.exchanges.push(
+        Object.assign(createExchange(world, device, config), { isAbandoned: true }),
+      );
     },
 
     loseReply() {
@@ -63,6 +70,10 @@ export function createSimulatedAdapter(world, device) {
   return (config) =>
     new Promise((resolve, reject) => {
       const settle = ({ response, error }) => (error ? reject(error) : resolve(response));
-      world.exchanges.push(createExchange(world, device, config, settle));
+      const params =
+        config.params?.limit && world.pageSize
+          ? { ...config.params, limit: world.pageSize }
+          : config.params;
+      world.exchanges.push(createExchange(world, device, { ...config, params }, settle));
     });
 }

@@ -127,6 +127,7 @@ class Simulation {
 
   async run() {
     const { world } = this;
+    world.pageSize = this.random.pickItem([2, 5, null]);
     await world.setUpCircle();
     await world.addDevice('owner-phone', world.owner);
     await world.addDevice('owner-tablet', world.owner);

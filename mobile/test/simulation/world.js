@@ -25,6 +25,8 @@ export class World {
   /** The requests in flight. */
   exchanges = [];
   unexpectedErrors = [];
+  /** Replaces the app's page size, so that a short history spans several pages. */
+  pageSize = null;
   /** The owner's session that sets the world up and inspects it. No phone uses it. */
   #ownerToken = null;
 
