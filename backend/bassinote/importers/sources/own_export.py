@@ -5,7 +5,7 @@ from uuid import UUID
 
 from bassinote.export_format import Column, unescape_cell
 from bassinote.importers.errors import RowSkippedError, SkipReason
-from bassinote.importers.quantities import Volume, parse_decimal
+from bassinote.importers.quantities import Volume, normalize_number, parse_decimal
 from bassinote.importers.row import Row
 from bassinote.importers.source import Source, SourceEntry, build_medicine, build_note
 
@@ -47,9 +47,9 @@ def parse_row(row: Row) -> list[SourceEntry]:
 def _parse_feed(row: Row, start: datetime, text: str) -> SourceEntry:
     kind = _get_choice(row, Column.FEED_KIND, FEED_KINDS)
     entry = SourceEntry("feed", start, {"kind": kind}, text)
-    if minutes := parse_decimal(row.get_text(Column.MINUTES) or "0"):
+    if minutes := parse_decimal(row.get_keyword(Column.MINUTES).removesuffix("min") or "0"):
         entry.data["minutes"] = minutes
-    if amount := row.get_text(Column.AMOUNT_ML):
+    if amount := row.get_keyword(Column.AMOUNT_ML).removesuffix("ml"):
         entry.volumes = (Volume(parse_decimal(amount), "ml"),)
     if row.get_text(Column.MILK_TYPE):
         entry.data["milkType"] = _get_choice(row, Column.MILK_TYPE, MILK_TYPES)
@@ -58,7 +58,7 @@ def _parse_feed(row: Row, start: datetime, text: str) -> SourceEntry:
 
 def _get_choice(row: Row, column: Column, choices: tuple[str, ...]) -> str:
     for choice in choices:
-        if choice.casefold() == row.get_keyword(column):
+        if choice.casefold() == normalize_number(row.get_keyword(column)):
             return choice
     raise RowSkippedError(SkipReason.UNKNOWN_VALUE, row.get_text(column))
 
