@@ -93,9 +93,8 @@ export function PatternsHeader({ child, hasCharts, dayCount, onChangeDayCount })
 
 const useStyles = createUseStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  // The title takes the free space of a shared line; pills that wrap fill a line of their own.
   child: {
-    flexGrow: 100,
+    flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
