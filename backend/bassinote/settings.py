@@ -34,7 +34,8 @@ class Settings(DatabaseSettings):
     user_requests_per_minute: int = Field(default=12_000, gt=0)
 
     smtp_host: str
-    smtp_port: int = 587
+    # Unset, the port follows smtp_security: 587, 465 or 25.
+    smtp_port: int | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -9,7 +9,7 @@ from alembic.migration import MigrationContext
 from sqlalchemy import inspect
 
 from bassinote.database import Database
-from bassinote.migrate import build_alembic_config, upgrade_database
+from bassinote.migrate import build_alembic_config, require_current_schema, upgrade_database
 from bassinote.models import metadata
 from tests.support.databases import create_empty_database
 
@@ -31,3 +31,8 @@ def test_downgrade_removes_every_table(upgraded_url: str) -> None:
 
     with closing(Database(upgraded_url)) as database:
         assert inspect(database.read_engine).get_table_names() == ["alembic_version"]
+
+
+def test_unmigrated_database_names_the_command_to_run(tmp_path: Path) -> None:
+    with create_empty_database(tmp_path) as url, pytest.raises(SystemExit, match="upgrade head"):
+        require_current_schema(url)

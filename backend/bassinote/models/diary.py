@@ -72,8 +72,9 @@ entries = Table(
     define_partial_index(
         "ix_entries_sleep_end", "child_id", "ended_at", where="ended_at IS NOT NULL"
     ),
+    # Without the constant `type` column, SQLite picks another index and scans every sleep.
     define_partial_index(
-        "uq_entries_open_sleep", "child_id", where=OPEN_SLEEP_CONDITION, unique=True
+        "uq_entries_open_sleep", "child_id", "type", where=OPEN_SLEEP_CONDITION, unique=True
     ),
     define_partial_index("ix_entries_import_id", "import_id", where="import_id IS NOT NULL"),
     define_partial_index(

@@ -546,7 +546,7 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "uq_entries_open_sleep",
-            ["child_id"],
+            ["child_id", "type"],
             unique=True,
             sqlite_where=sa.text(
                 "type = 'sleep' AND ended_at IS NULL AND deleted_at IS NULL AND NOT is_end_unknown"
