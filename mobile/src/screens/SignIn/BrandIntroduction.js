@@ -40,7 +40,7 @@ const useStyles = createUseStyles(({ spacing }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.xl,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   text: { gap: spacing.sm, maxWidth: accountSizes.taglineMaxWidth },
   entryTypes: { flexDirection: 'row', gap: spacing.sm },
