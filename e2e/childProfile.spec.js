@@ -119,6 +119,20 @@ test.describe('editing a profile', () => {
     await expect(caregiverPage.getByText(/Updated by Priya/)).toBeVisible();
   });
 
+  test('removing an allergy is spelled out before the save', async ({ backend, openDevice }) => {
+    const { parent } = await createFamily(backend);
+    const { page } = await openDevice(parent);
+    await openProfileForm(page, 'Mila');
+
+    await getTextField(page, 'Allergies').fill('Peanut');
+    await getButton(page, 'Add allergy').click();
+    await getButton(page, 'Remove Egg').click();
+    await expect(page.getByText('Saving removes Egg.')).toBeVisible();
+    await getButton(page, 'Save').click();
+
+    await expect(getBanner(page)).toContainText('Allergic to Peanut');
+  });
+
   test('a helper reads the profile and cannot change it', async ({ backend, openDevice }) => {
     const { child } = await createFamily(backend);
     const { page } = await openDevice(await backend.createMember('helper', [child], 'Dana'));

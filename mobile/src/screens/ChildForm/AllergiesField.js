@@ -5,11 +5,14 @@ import { View } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { SAFETY_ICON } from '../../components/SafetyBanner';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useFormat } from '../../hooks/useFormat';
 import { createUseStyles } from '../../theme';
-import { addAllergies, splitAllergies } from './allergies';
+import { addAllergies, splitAllergies, subtractAllergies } from './allergies';
 
 function AllergyChip({ name, onRemove }) {
   const { t } = useTranslation();
@@ -32,10 +35,12 @@ function AllergyChip({ name, onRemove }) {
 export function AllergiesField() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { getValues, setValue, trigger } = useFormContext();
+  const { formState, getValues, setValue, trigger } = useFormContext();
   const { field } = useController({ name: 'allergies' });
   const hasText = useWatch({ name: 'allergyText' }).trim() !== '';
+  const { formatList } = useFormat();
   const allergies = field.value;
+  const removedAllergies = subtractAllergies(formState.defaultValues.allergies, allergies);
 
   async function addTypedAllergies() {
     if (!(await trigger('allergyText'))) return;
@@ -72,6 +77,13 @@ export function AllergiesField() {
             />
           ))}
         </View>
+      )}
+      {removedAllergies.length > 0 && (
+        <Notice
+          icon={SAFETY_ICON}
+          color="safety"
+          message={t('child.form.allergiesRemoved', { allergies: formatList(removedAllergies) })}
+        />
       )}
       <FormTextField
         name="allergyText"
