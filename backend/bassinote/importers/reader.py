@@ -21,6 +21,8 @@ DELIMITERS = (",", ";", "\t", "|")
 # A spreadsheet can leave title and empty rows above the header.
 HEADER_SEARCH_LINE_COUNT = 50
 HEADER_MAX_LENGTH = 10_000
+# Empty rows are outside the row limit, since a spreadsheet can save all of its 1,048,576 rows.
+MAX_LINE_COUNT = 1_100_000
 
 
 @dataclass(frozen=True)
@@ -90,6 +92,8 @@ def _iterate_records(lines: Iterator[str], header: Header) -> Iterator[tuple[int
             if any(map(str.strip, cells)) and not _is_repeated_header(cells, header):
                 yield line_number, cells
             line_number = header.line_number + reader.line_num + 1
+            if line_number > MAX_LINE_COUNT:
+                raise TooManyRowsError(IMPORT_MAX_ROWS)
     except csv.Error as error:
         raise MalformedCsvError(line_number) from error
 

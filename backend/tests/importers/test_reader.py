@@ -102,6 +102,10 @@ def test_file_over_the_row_limit_is_refused() -> None:
     assert (refusal.code, refusal.details) == ("import_too_many_rows", {"maxRows": IMPORT_MAX_ROWS})
 
 
+def test_file_with_more_empty_rows_than_a_spreadsheet_has_is_refused() -> None:
+    assert get_refusal(ORIGINAL.encode() + b"\n" * 2_000_000).code == "import_too_many_rows"
+
+
 CELLS = st.text(st.characters(codec="utf-8", exclude_characters='",'), max_size=12).map(
     lambda text: f'"{text}"'
 ) | st.sampled_from(["2026-02-14 09:00", "Feed", "Bottle", "Sleep", "Nursing", "1e4", "9" * 40, ""])
