@@ -33,4 +33,6 @@ const syncProject = { displayName: 'sync', roots: SYNC_TEST_DIRECTORIES };
 module.exports = {
   projects: [...['ios', 'android'].map(createProject), syncProject],
   testTimeout: 30_000,
+  // React Native's modules leak between test files, so a worker restarts before its heap is full.
+  workerIdleMemoryLimit: '1GB',
 };
