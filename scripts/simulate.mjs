@@ -11,7 +11,13 @@ import { parseArgs } from 'node:util';
 import { MOBILE_DIRECTORY } from './paths.mjs';
 
 const JEST_PATH = fileURLToPath(import.meta.resolve('jest/bin/jest'));
-const JEST_ARGUMENTS = ['simulation.test.js', '--verbose=false', '--selectProjects', 'sync'];
+const JEST_ARGUMENTS = [
+  'simulation.test.js',
+  '--runInBand',
+  '--verbose=false',
+  '--selectProjects',
+  'sync',
+];
 
 function parseOptions() {
   const { values } = parseArgs({

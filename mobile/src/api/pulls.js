@@ -1,6 +1,7 @@
 import { parseInstants } from './instants';
 
-const PAGE_SIZE = 500;
+/** A page is stored in one transaction, which a tap may have to wait for. */
+const PAGE_SIZE = 250;
 
 function parseRecords({ entries, handoffs, homeNotes, ...otherFields }) {
   return {

@@ -59,17 +59,30 @@ export async function openLocalDatabase(connection, migrations = MIGRATIONS) {
   }
 
   let lastTask = Promise.resolve();
+  let lastBackgroundWrite = Promise.resolve();
 
   function enqueueTask(task) {
     lastTask = lastTask.then(task, task);
     return lastTask;
   }
 
+  const write = (task) => enqueueTask(() => runTransaction(connection, task));
+
+  function writeInBackground(task) {
+    const startWrite = () => write(task);
+    lastBackgroundWrite = lastBackgroundWrite.then(startWrite, startWrite);
+    return lastBackgroundWrite;
+  }
+
   return {
     /** Runs `task(connection)` on a consistent state. */
     read: (task) => enqueueTask(() => task(connection)),
     /** Runs `task(connection)` in one transaction. */
-    write: (task) => enqueueTask(() => runTransaction(connection, task)),
+    write,
+    /** Like `write`, for bulk work: any other task waits for at most one of these. */
+    writeInBackground,
+    /** Deleted rows stay readable in the write-ahead log until it is emptied. */
+    truncateLog: () => enqueueTask(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
     close: () => enqueueTask(() => connection.closeAsync()),
   };
 }

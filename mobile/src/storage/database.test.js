@@ -81,6 +81,17 @@ describe('transactions', () => {
     expect(await database.read(readRows)).toEqual([{ n: 2 }]);
   });
 
+  test('a write waits for at most one of the background writes before it', async () => {
+    const database = await openCounterDatabase();
+    const insert = (n) => (connection) => connection.runAsync('INSERT INTO t VALUES (?)', n);
+    const backgroundWrites = [1, 2, 3].map((n) => database.writeInBackground(insert(n)));
+    await Promise.resolve();
+
+    await Promise.all([database.write(insert(0)), ...backgroundWrites]);
+
+    expect((await database.read(readRows)).map(({ n }) => n)).toEqual([1, 0, 2, 3]);
+  });
+
   test('a read never sees half of a transaction', async () => {
     const database = await openCounterDatabase();
 

@@ -45,8 +45,11 @@ export function createPuller({ api, clock, database, notifyChange, userId }) {
 
     notifyChange('childSync');
     if (hasChanged) ['circles', 'revokedChildren'].forEach((topic) => notifyChange(topic));
-    if (removedChildIds.length > 0) notifyChange('writes');
-    removedChildIds.forEach((childId) => notifyChange('records', childId));
+    if (removedChildIds.length > 0) {
+      notifyChange('writes');
+      removedChildIds.forEach((childId) => notifyChange('records', childId));
+      await database.truncateLog();
+    }
   });
 
   /** Runs `task`, during which a child that disappears is not reported as revoked. */
@@ -61,7 +64,7 @@ export function createPuller({ api, clock, database, notifyChange, userId }) {
 
   async function pullRecentRecords({ childId }) {
     const records = await fetchRecentRecords(api, childId);
-    await database.write(async (connection) => {
+    await database.writeInBackground(async (connection) => {
       await saveServerRecords(connection, childId, records);
       await markRecentPulled(connection, childId, clock.getNow());
     });
@@ -95,7 +98,7 @@ export function createPuller({ api, clock, database, notifyChange, userId }) {
       return true;
     }
 
-    const { hasChanged, hasRecovered } = await database.write((connection) =>
+    const { hasChanged, hasRecovered } = await database.writeInBackground((connection) =>
       savePage(connection, childSync, page),
     );
     if (hasChanged || hasRecovered) notifyChange('records', childId);

@@ -156,6 +156,15 @@ describe('revocation', () => {
     expect(await diary.readRevokedChildIds()).toEqual(['mila']);
   });
 
+  test('the write-ahead log, which still holds the rows, is emptied', async () => {
+    const { diary } = await openSyncedDiary();
+    const execAsync = jest.spyOn(diary.connection, 'execAsync');
+
+    await revokeChild(diary);
+
+    expect(execAsync).toHaveBeenCalledWith('PRAGMA wal_checkpoint(TRUNCATE)');
+  });
+
   test('a closed app learns of it at its next start', async () => {
     const { diary } = await openSyncedDiary();
     await diary.close();
