@@ -40,7 +40,8 @@ test('starting a sleep while one is open asks whether to end that one', async ({
   await sheet.getByRole('button', { name: 'Start a new sleep' }).click();
   await page.getByRole('button', { name: 'End it and start a new one' }).click();
 
-  await expect(getRows(page, 'Sle')).toHaveText([/^Sleeping/, /^Slept 10\smin/]);
+  await expect(getRows(page, 'Slept')).toHaveText(/^Slept 10\smin/);
+  await expect(getRows(page, 'Sleeping')).toHaveText(/0\smin so far/);
 });
 
 test('"Still asleep?" takes the time that the child woke up', async ({ diary, backend }) => {

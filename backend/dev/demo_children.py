@@ -41,7 +41,7 @@ ROOM_NAMES = ("Nursery", "Playroom")
 
 DEMO_CHILDREN = (
     DemoChild(
-        "Mila",
+        "Mila Okafor",
         age_days=222,
         room_name="Nursery",
         is_demo_parents_child=True,
@@ -66,7 +66,7 @@ DEMO_CHILDREN = (
         ),
     ),
     DemoChild(
-        "Leo",
+        "Leo Kim",
         age_days=315,
         room_name="Nursery",
         profile={
@@ -83,7 +83,7 @@ DEMO_CHILDREN = (
         ),
     ),
     DemoChild(
-        "Ada",
+        "Ada Singh",
         age_days=560,
         room_name="Playroom",
         is_demo_parents_child=True,
@@ -100,5 +100,5 @@ DEMO_CHILDREN = (
             RecentEntry(EntryType.NOTE, 35, "owner", {"text": "Built a tower of five blocks!"}),
         ),
     ),
-    DemoChild("Noah", age_days=130),
+    DemoChild("Noah Berg", age_days=130),
 )

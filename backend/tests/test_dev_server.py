@@ -22,7 +22,7 @@ def create_demo_account(client: httpx2.Client, clock: FakeClock, role: str) -> A
 def test_demo_parent_sees_two_children(client: httpx2.Client, clock: FakeClock) -> None:
     state = create_demo_account(client, clock, "parent").get_state()
 
-    assert [child["name"] for child in state["children"]] == ["Mila", "Ada"]
+    assert [child["name"] for child in state["children"]] == ["Mila Okafor", "Ada Singh"]
 
 
 def test_demo_child_is_asleep_with_a_pinned_note(client: httpx2.Client, clock: FakeClock) -> None:

@@ -33,3 +33,12 @@ export async function logWithTile(page, title) {
   await getTile(sheet, title).click();
   await expect(sheet).toBeHidden();
 }
+
+/** Resolves to the texts of `rows` from top to bottom. The list recycles rows, in any DOM order. */
+export function listRowTexts(rows) {
+  return rows.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
+      .map((element) => element.textContent),
+  );
+}
