@@ -1,7 +1,7 @@
 import { TextInput } from 'react-native';
 
-import { databases } from '../src/adapters/databases';
 import { backButton } from './standIns/backButton';
+import { databases } from './standIns/databases';
 import { DateTimePicker } from './standIns/DateTimePicker';
 import { files } from './standIns/files';
 import { notifications } from './standIns/notifications';
