@@ -2,12 +2,14 @@ import { BackgroundTaskResult } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
 import { createTestAdapters } from '../../test/adapters';
-import { createStubServer, serveStub } from '../../test/stubServer';
+import { createRefusal, createStubServer, ROSA, serveStub } from '../../test/stubServer';
+import { useSession } from '../hooks/useSession';
+import { getDatabaseName } from '../storage/database';
 import { defineBackgroundDelivery } from './backgroundDelivery';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1, Failed: 2 } }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 const NOTIFICATION = { id: '1', childId: 'mila', title: 'Mila', body: 'A feed was logged.' };
 
@@ -47,4 +49,29 @@ test('the task reports a failure when the server is unreachable', async () => {
   server.isReachable = false;
 
   expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+});
+
+describe('when the session was ended from another device', () => {
+  beforeEach(async () => {
+    await useSession.getState().restoreSession(adapters);
+    await useSession.getState().signIn({ token: 'token', user: ROSA });
+    // The system starts the task in a process that has restored no session.
+    useSession.setState(useSession.getInitialState());
+    server.intercept = () =>
+      Promise.reject(createRefusal(401, 'unauthenticated', { syncEpoch: 'first' }));
+  });
+
+  test('the task deletes the token', async () => {
+    await runTask();
+
+    expect(await adapters.tokenStore.getToken()).toBeNull();
+  });
+
+  test('the task deletes the diary before it finishes', async () => {
+    const deleteDatabase = jest.spyOn(adapters.databases, 'deleteDatabase');
+
+    await runTask();
+
+    expect(deleteDatabase).toHaveBeenCalledWith(getDatabaseName(ROSA.id));
+  });
 });

@@ -1,12 +1,9 @@
-import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-export const BACKGROUND_TASK_NAME = 'deliver-notifications';
+import { backgroundTask } from './backgroundTask';
 
 const CHANNEL_ID = 'diary';
-// The shortest interval that Android accepts. Both systems run the task when they see fit.
-const BACKGROUND_INTERVAL_MINUTES = 15;
 
 // Without a handler, a notification that arrives while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -46,12 +43,10 @@ export const notifications = {
   /** Sets the phone up to show notifications, also while the app is closed. */
   async startDelivery(channelName) {
     await createChannel(channelName);
-    await BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, {
-      minimumInterval: BACKGROUND_INTERVAL_MINUTES,
-    });
+    await backgroundTask.register();
   },
 
-  stopDelivery: () => BackgroundTask.unregisterTaskAsync(BACKGROUND_TASK_NAME),
+  stopDelivery: () => backgroundTask.unregister(),
 
   /** Showing the same `id` again replaces the notification. */
   showNotification: ({ id, title, body, childId }) =>

@@ -1,8 +1,9 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 
-import { BACKGROUND_TASK_NAME, notifications } from './notifications';
+import { notifications } from './notifications';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: () => false }));
 jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
@@ -54,7 +55,7 @@ test('a notification shows silently while the app is open', async () => {
 test('starting delivery registers the background task', async () => {
   await notifications.startDelivery('Diary updates');
 
-  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(BACKGROUND_TASK_NAME, {
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith('deliver-notifications', {
     minimumInterval: 15,
   });
 });
