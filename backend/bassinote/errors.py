@@ -48,8 +48,8 @@ class UnauthenticatedError(ApiError):
     code = "unauthenticated"
     default_message = "The bearer token is missing or invalid, or its session has ended."
 
-    def __init__(self) -> None:
-        super().__init__()
+    def __init__(self, details: dict[str, Any] | None = None) -> None:
+        super().__init__(details=details)
         self.headers["WWW-Authenticate"] = "Bearer"
 
 

@@ -49,6 +49,14 @@ def test_every_token_and_socket_is_dead(api: Api, daycare: Daycare) -> None:
     assert api.connect_socket(tablet).refusal == "unauthenticated"
 
 
+def test_other_device_is_told_that_the_account_is_deleted(api: Api, daycare: Daycare) -> None:
+    tablet = api.sign_in("Dana")
+
+    daycare.helper.delete("/me")
+
+    assert tablet.get("/me").json()["details"]["isAccountDeleted"] is True
+
+
 def test_no_table_holds_the_name_address_or_credentials(
     api: Api, daycare: Daycare, database: Database
 ) -> None:

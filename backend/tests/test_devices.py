@@ -24,6 +24,16 @@ def test_signed_out_device_loses_its_token_and_socket(api: Api) -> None:
     assert phone.get("/me").status_code == 200
 
 
+def test_ended_session_is_told_the_current_sync_epoch(api: Api) -> None:
+    phone = api.sign_in("Rosa")
+    sync_epoch = phone.get_state()["syncEpoch"]
+    phone.post("/auth/sign-out")
+
+    details = phone.get("/me").json()["details"]
+
+    assert details == {"syncEpoch": sync_epoch, "isAccountDeleted": False}
+
+
 def test_device_of_another_user_cannot_be_signed_out(api: Api) -> None:
     user = api.sign_in("Rosa")
     (session,) = read_json(user.get("/me/sessions"))

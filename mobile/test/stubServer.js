@@ -35,7 +35,8 @@ export function buildChild(overrides = {}) {
 }
 
 export const createOfflineError = () => new ApiError({ code: 'offline', message: 'No reply.' });
-export const createRefusal = (status, code) => new ApiError({ status, code, message: code });
+export const createRefusal = (status, code, details) =>
+  new ApiError({ status, code, details, message: code });
 
 /**
  * A stand-in for the API that serves the pull routes from memory and accepts new entries. Any
@@ -149,8 +150,9 @@ export function serveStub(server) {
         data: await json(request).catch(() => undefined),
       });
       response.writeHead(200, headers).end(JSON.stringify(data));
-    } catch ({ status, code, message }) {
-      if (status) response.writeHead(status, headers).end(JSON.stringify({ code, message }));
+    } catch ({ status, code, message, details }) {
+      if (status)
+        response.writeHead(status, headers).end(JSON.stringify({ code, message, details }));
       else response.destroy();
     }
   });

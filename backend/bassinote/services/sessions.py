@@ -11,10 +11,11 @@ from sqlalchemy import bindparam, delete, insert, select, update
 from bassinote import limits
 from bassinote.context import Context, UserContext
 from bassinote.errors import UnauthenticatedError
-from bassinote.models import sessions
+from bassinote.models import sessions, users
 from bassinote.realtime.hub import SESSION_ENDED_EVENT
 from bassinote.schemas.users import SignInResult
 from bassinote.services.events import SELECT_ACTIVE_SESSIONS, emit_to_sessions
+from bassinote.services.sync_epoch import get_sync_epoch
 from bassinote.services.users import get_user
 from bassinote.settings import Settings
 
@@ -69,12 +70,20 @@ def create_session(context: Context, user_id: UUID, device_name: str | None) -> 
     return SignInResult(token=token, user=get_user(context, user_id))
 
 
+def build_session_ended_error(context: Context, user_id: UUID) -> UnauthenticatedError:
+    """The details tell the phone what to erase: after a restore, it must keep its diary."""
+    deleted_at = context.connection.scalar(select(users.c.deleted_at).where(users.c.id == user_id))
+    return UnauthenticatedError(
+        {"syncEpoch": get_sync_epoch(context), "isAccountDeleted": deleted_at is not None}
+    )
+
+
 def require_session(context: Context, claims: TokenClaims) -> datetime:
     """Return when the session was last used, or raise UnauthenticatedError if it has ended."""
     parameters = {"session_id": claims.session_id, "user_id": claims.user_id, "now": context.now}
     last_used_at: datetime | None = context.connection.scalar(SELECT_SESSION_LAST_USE, parameters)
     if last_used_at is None:
-        raise UnauthenticatedError
+        raise build_session_ended_error(context, claims.user_id)
     return last_used_at
 
 

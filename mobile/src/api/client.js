@@ -44,7 +44,7 @@ function createForeignReplyError(response) {
  * @param {string} options.baseUrl
  * @param {string | null} [options.token]
  * @param {import('../sync/clock').Clock} [options.clock] Receives the server's time of each reply.
- * @param {() => void} [options.onUnauthenticated] Called when the server refuses `token`.
+ * @param {(error: ApiError) => void} [options.onUnauthenticated] Called when `token` is refused.
  */
 export function createApiClient({ baseUrl, token, clock, onUnauthenticated }) {
   const client = axios.create({
@@ -68,7 +68,7 @@ export function createApiClient({ baseUrl, token, clock, onUnauthenticated }) {
     },
     (error) => {
       const apiError = toApiError(error);
-      if (token && apiError.code === 'unauthenticated') onUnauthenticated?.();
+      if (token && apiError.code === 'unauthenticated') onUnauthenticated?.(apiError);
       throw apiError;
     },
   );

@@ -6,6 +6,12 @@ import { Dialog } from './Dialog';
 
 const useConfirmation = create(() => ({ request: null }));
 
+/** Closes the open question, if there is one, with the answer no. */
+export function cancelConfirmation() {
+  useConfirmation.getState().request?.resolve(false);
+  useConfirmation.setState({ request: null });
+}
+
 /**
  * Asks a yes-or-no question in a Dialog.
  * @param {{ title: string, message?: string, icon?: string, confirmLabel: string,
@@ -13,7 +19,7 @@ const useConfirmation = create(() => ({ request: null }));
  * @returns {Promise<boolean>}
  */
 export function askConfirmation(question) {
-  useConfirmation.getState().request?.resolve(false);
+  cancelConfirmation();
   return new Promise((resolve) => useConfirmation.setState({ request: { question, resolve } }));
 }
 

@@ -2,13 +2,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useAdapters } from '../adapters/AdaptersContext';
+import { acquireDatabaseLock } from '../storage/databaseLock';
 import { openAppDiary } from './openAppDiary';
 import { useApi } from './useApi';
 import { DiaryContext } from './useDiary';
 import { useSession } from './useSession';
-
-// A database has one connection, so a diary opens only after the previous one has closed.
-let previousClose = Promise.resolve();
 
 /**
  * Provides the signed-in user's database, query cache and sync engine. Shows `fallback` while the
@@ -24,7 +22,8 @@ export function DiaryProvider({ fallback = null, children }) {
   useEffect(() => {
     if (!token) return undefined;
     let isCurrent = true;
-    const opening = previousClose.then(() => openAppDiary({ adapters, api, token, userId }));
+    const locking = acquireDatabaseLock();
+    const opening = locking.then(() => openAppDiary({ adapters, api, token, userId }));
     opening.then(
       (diary) => isCurrent && setResult({ api, diary }),
       (error) => isCurrent && setResult({ api, error }),
@@ -32,10 +31,10 @@ export function DiaryProvider({ fallback = null, children }) {
 
     return () => {
       isCurrent = false;
-      const { endReason } = useSession.getState();
-      previousClose = opening
-        .then((diary) => diary.close(endReason))
-        .catch((error) => console.error('The diary did not open or close cleanly.', error));
+      opening
+        .then((diary) => diary.close())
+        .catch((error) => console.error('The diary did not open or close cleanly.', error))
+        .then(() => locking.then((releaseLock) => releaseLock()));
     };
   }, [adapters, api, token, userId]);
 

@@ -25,13 +25,12 @@ function createQueryClient() {
 /** Opens the user's diary on this phone's database, clock and network, and starts to sync. */
 export async function openAppDiary({ adapters, api, token, userId }) {
   const { databases, apiUrl } = adapters;
-  const databaseName = getDatabaseName(userId);
   const queryClient = createQueryClient();
   const invalidator = createQueryInvalidator(queryClient);
   const statusStore = createStore(() => ({ isOffline: false }));
   const socket = createSocket({ baseUrl: apiUrl, token });
 
-  const diary = await openDiary(await databases.openDatabase(databaseName), {
+  const diary = await openDiary(await databases.openDatabase(getDatabaseName(userId)), {
     userId,
     api,
     socket,
@@ -59,19 +58,10 @@ export async function openAppDiary({ adapters, api, token, userId }) {
   }
   engine.start();
 
-  /** @param {'expired' | 'signedOut' | 'accountDeleted' | null} endReason */
-  async function close(endReason) {
+  async function close() {
     subscriptions.forEach((subscription) => subscription.remove());
     queryClient.clear();
-    try {
-      if (endReason === null || endReason === 'expired') return await diary.close();
-      const hasUnsentWrites = await diary.clearAndClose();
-      if (endReason === 'accountDeleted' || !hasUnsentWrites) {
-        await databases.deleteDatabase(databaseName);
-      }
-    } finally {
-      invalidator.stop();
-    }
+    await diary.close().finally(invalidator.stop);
   }
 
   return { ...diary, queryClient, socket, statusStore, close };

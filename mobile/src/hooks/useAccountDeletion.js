@@ -17,7 +17,9 @@ export function useSoleOwnedCircles() {
 export function useDeleteAccount() {
   const api = useApi();
   return useMutation({
-    mutationFn: (circles) =>
-      useSession.getState().deleteAccount(() => api.delete('/me', { data: { circles } })),
+    mutationFn: async (circles) => {
+      await api.delete('/me', { data: { circles } });
+      await useSession.getState().endDeletedSession();
+    },
   });
 }

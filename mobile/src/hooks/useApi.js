@@ -16,7 +16,7 @@ export function useApi() {
         baseUrl: apiUrl,
         token,
         clock: appClock,
-        onUnauthenticated: () => useSession.getState().expireSession(token),
+        onUnauthenticated: ({ details }) => useSession.getState().expireSession(token, details),
       }),
     [apiUrl, token],
   );

@@ -8,7 +8,6 @@ import { useApi } from './useApi';
 import { useCircles, useCurrentUser } from './useCircles';
 import { useOnForeground } from './useOnForeground';
 import { useSocketEvent } from './useServer';
-import { useSession } from './useSession';
 
 /** Returns a function that registers this device once, then shows what the server holds for it. */
 function createDelivery(api, notifications) {
@@ -48,14 +47,4 @@ export function useNotificationDelivery() {
   useEffect(() => {
     notifications.dismissNotifications(children.map(({ id }) => id));
   }, [children, notifications]);
-
-  useEffect(
-    () => () => {
-      // Android also unmounts the app when its window closes, and delivery must outlive that.
-      if (useSession.getState().status === 'signedIn') return;
-      notifications.stopDelivery();
-      notifications.dismissNotifications([]);
-    },
-    [notifications],
-  );
 }

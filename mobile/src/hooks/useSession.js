@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { createApiClient } from '../api/client';
+import { clearUserData } from '../storage/clearUserData';
 
 const USER_ID_KEY = 'bassinote.userId';
 
@@ -26,36 +27,39 @@ async function storeSession(tokenStore, session) {
   await AsyncStorage.setItem(USER_ID_KEY, session.userId);
 }
 
-/**
- * Who is signed in. `endReason` tells the DiaryProvider what to keep of the last session's data.
- */
+/** Who is signed in. `isExpired` means that the server, not the user, ended the last session. */
 export const useSession = create((set, get) => {
-  let isDeletingAccount = false;
-
-  async function endSession(endReason) {
-    set({ ...SIGNED_OUT, endReason, isExpired: endReason === 'expired' });
-    await storeSession(get().adapters.tokenStore, null);
+  /** @param {import('../storage/clearUserData').SessionEnd} sessionEnd */
+  async function endSession(sessionEnd) {
+    const { adapters, userId } = get();
+    if (!userId) return;
+    set({ ...SIGNED_OUT, isExpired: sessionEnd.reason === 'expired' });
+    // Not awaited: the database is free only once the DiaryProvider has unmounted.
+    Promise.all([
+      clearUserData(adapters.databases, userId, sessionEnd),
+      adapters.notifications.dismissNotifications([]),
+      adapters.notifications.stopDelivery(),
+    ]).catch((error) => console.error("The ended session's data was not cleared.", error));
+    await storeSession(adapters.tokenStore, null);
   }
 
   return {
     ...SIGNED_OUT,
     status: 'loading',
     isExpired: false,
-    /** @type {'expired' | 'signedOut' | 'accountDeleted' | null} */
-    endReason: null,
     adapters: null,
 
     async restoreSession(adapters) {
       // A keychain that cannot be read leaves the sign-in screen as the way forward.
       const session = await readStoredSession(adapters.tokenStore).catch(() => null);
       const state = session ? { ...session, status: 'signedIn' } : {};
-      set({ ...SIGNED_OUT, ...state, adapters, isExpired: false, endReason: null });
+      set({ ...SIGNED_OUT, ...state, adapters, isExpired: false });
     },
 
     async signIn({ token, user }) {
       const session = { token, userId: user.id };
       await storeSession(get().adapters.tokenStore, session);
-      set({ ...session, status: 'signedIn', signInUser: user, isExpired: false, endReason: null });
+      set({ ...session, status: 'signedIn', signInUser: user, isExpired: false });
     },
 
     async signOut() {
@@ -65,26 +69,19 @@ export const useSession = create((set, get) => {
         const api = createApiClient({ baseUrl: adapters.apiUrl, token });
         api.post('/auth/sign-out').catch(() => {});
       }
-      await endSession('signedOut');
+      await endSession({ reason: 'signedOut' });
     },
+
+    endDeletedSession: () => endSession({ reason: 'accountDeleted' }),
 
     /**
-     * Runs the request that deletes the account, then signs out. A concurrent request can be
-     * refused before it returns, and must not end the session as expired, which keeps its data.
+     * Handles the server's refusal of `token`. A late one for an earlier session changes nothing.
+     *
+     * @param {{syncEpoch?: string, isAccountDeleted?: boolean}} [details] Those of the 401 reply.
      */
-    async deleteAccount(sendRequest) {
-      isDeletingAccount = true;
-      try {
-        await sendRequest();
-        await endSession('accountDeleted');
-      } finally {
-        isDeletingAccount = false;
-      }
-    },
-
-    /** A late refusal of an earlier session's `token` changes nothing. */
-    async expireSession(token) {
-      if (token === get().token && !isDeletingAccount) await endSession('expired');
+    async expireSession(token, { syncEpoch, isAccountDeleted } = {}) {
+      if (token !== get().token) return;
+      await endSession({ reason: isAccountDeleted ? 'accountDeleted' : 'expired', syncEpoch });
     },
   };
 });

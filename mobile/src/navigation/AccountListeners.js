@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { cancelConfirmation } from '../components/Confirmation';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useNotificationDelivery } from '../hooks/useNotificationDelivery';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
@@ -7,5 +10,7 @@ export function AccountListeners() {
   useLanguageSync();
   useNotificationDelivery();
   useNotificationTaps();
+  // A question can name a child, and must not stay over the sign-in screen when the session ends.
+  useEffect(() => cancelConfirmation, []);
   return null;
 }

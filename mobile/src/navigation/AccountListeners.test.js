@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { setUpDiary } from '../../test/renderDiary';
 import { buildChild, ROSA } from '../../test/stubServer';
+import { askConfirmation } from '../components/Confirmation';
 import { useCircles } from '../hooks/useCircles';
 import { usePreferences } from '../hooks/usePreferences';
 import { useSession } from '../hooks/useSession';
@@ -80,6 +81,15 @@ test('signing out stops delivery and clears the shown notifications', async () =
 
   expect(notifications.stopDelivery).toHaveBeenCalled();
   expect(notifications.dismissNotifications).toHaveBeenLastCalledWith([]);
+});
+
+test('an open question is cancelled when the session ends', async () => {
+  await renderListeners();
+  const answer = askConfirmation({ title: 'Archive Mila?', confirmLabel: 'Archive' });
+
+  await act(() => useSession.getState().expireSession('token'));
+
+  expect(await answer).toBe(false);
 });
 
 test("the app's language is sent when the server has another", async () => {

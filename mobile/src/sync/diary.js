@@ -1,9 +1,7 @@
-import { deleteServerData } from '../storage/childSync';
 import { openLocalDatabase } from '../storage/database';
 import {
   deleteRejectedWrites,
   listRecordWrites,
-  listWrites,
   requeueRejectedWrites,
 } from '../storage/pendingWrites';
 import { readStateValue } from '../storage/stateValues';
@@ -50,21 +48,6 @@ export async function openDiary(connection, dependencies) {
     async close() {
       engine.stop();
       await database.close();
-    },
-
-    /**
-     * Closes the diary without the server's rows. Unsent writes stay for the user's next sign-in.
-     *
-     * @returns {Promise<boolean>} Whether any stayed.
-     */
-    async clearAndClose() {
-      engine.stop();
-      // The close is queued at once, so that no late reply is stored after the deletion.
-      const [writes] = await Promise.all([
-        database.write(() => deleteServerData(connection).then(() => listWrites(connection))),
-        database.close(),
-      ]);
-      return writes.length > 0;
     },
   };
 }
