@@ -137,6 +137,28 @@ def test_queued_note_survives_the_owner_ending_the_shift(daycare: Daycare, shift
     assert daycare.owner.pull(daycare.child_id)["handoffs"][0]["note"] == "Bottle in fridge"
 
 
+def test_queued_note_survives_the_erasure_of_another_child(daycare: Daycare, shift: Any) -> None:
+    notes = {daycare.child_id: "Bottle in fridge", daycare.other_child_id: "Slept well"}
+    body = daycare.helper.build_handoff(shift["id"], notes)
+    assert daycare.owner.delete(f"/children/{daycare.other_child_id}").status_code == 204
+
+    handoffs = read_json(daycare.helper.post("/handoffs", body), 201)
+
+    assert [handoff["note"] for handoff in handoffs] == ["Bottle in fridge"]
+
+
+@pytest.mark.parametrize(("note", "expected_count"), [("", 0), ("Slept well", 1)])
+def test_child_that_left_the_shift_earlier_gets_a_handoff_only_for_a_note(
+    daycare: Daycare, shift: Any, note: str, expected_count: int
+) -> None:
+    daycare.helper.start_shift([daycare.child_id])
+    body = daycare.helper.build_handoff(shift["id"], {daycare.child_id: note})
+
+    read_json(daycare.helper.post("/handoffs", body), 201)
+
+    assert len(daycare.owner.pull(daycare.child_id)["handoffs"]) == expected_count
+
+
 def test_note_for_a_child_outside_the_shift_is_refused(daycare: Daycare) -> None:
     shift = daycare.helper.start_shift([daycare.child_id])
     body = daycare.helper.build_handoff(shift["id"], {daycare.other_child_id: "Note"})

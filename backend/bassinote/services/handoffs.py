@@ -14,7 +14,7 @@ from bassinote.errors import (
 )
 from bassinote.models import handoffs, shift_children
 from bassinote.schemas.handoffs import Handoff, HandoffCreate
-from bassinote.services import shifts
+from bassinote.services import access, shifts
 from bassinote.services.access import Permission
 from bassinote.services.notification_events import EventKind, record_event
 from bassinote.services.records import RecordStore
@@ -33,14 +33,33 @@ def find_duplicates(context: UserContext, client_id: UUID, shift: AnyRow) -> lis
     return [Handoff.model_validate(row) for row in rows]
 
 
-def validate_note_child_ids(context: UserContext, shift: AnyRow, request: HandoffCreate) -> None:
-    shift_child_ids = context.connection.scalars(
-        select(shift_children.c.child_id).where(shift_children.c.shift_id == shift.id)
-    )
-    if not request.notes_by_child_id.keys() <= set(shift_child_ids):
+def validate_note_child_ids(
+    context: UserContext, shift_child_ids: list[UUID], request: HandoffCreate
+) -> None:
+    """A note for a child that the caller has lost passes, so that it blocks no other note."""
+    roles = access.get_roles_by_child_id(context, context.user_id)
+    other_ids = (request.notes_by_child_id.keys() & roles.keys()) - set(shift_child_ids)
+    if any(access.has_permission(roles[child_id], Permission.LOG) for child_id in other_ids):
         raise InvalidInputError(
             "notesByChildId must contain only children of the shift.", field="notesByChildId"
         )
+
+
+def filter_handed_off_child_ids(
+    context: UserContext, shift: AnyRow, child_ids: list[UUID], request: HandoffCreate
+) -> list[UUID]:
+    """Leave out the children who left the shift before the others did, unless they have a note."""
+    active_ids = set(
+        context.connection.scalars(
+            select(shift_children.c.child_id).where(
+                shift_children.c.shift_id == shift.id, shift_children.c.is_active
+            )
+        )
+    )
+    if not active_ids:
+        return child_ids
+    notes = request.notes_by_child_id
+    return [child_id for child_id in child_ids if child_id in active_ids or notes.get(child_id)]
 
 
 def create_handoffs(context: UserContext, request: HandoffCreate) -> tuple[list[Handoff], bool]:
@@ -61,7 +80,8 @@ def create_handoffs(context: UserContext, request: HandoffCreate) -> tuple[list[
 
     if duplicates := find_duplicates(context, request.client_id, shift):
         return [handoff for handoff in duplicates if handoff.child_id in roles], False
-    validate_note_child_ids(context, shift, request)
+    validate_note_child_ids(context, child_ids, request)
+    child_ids = filter_handed_off_child_ids(context, shift, child_ids, request)
 
     ended_at = shifts.clamp_end_time(context, shift, request.ended_at)
     created_handoffs = [
