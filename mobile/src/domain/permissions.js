@@ -18,7 +18,7 @@ export function isParent(child) {
   return child?.role === 'parent';
 }
 
-function isCaregiver(child) {
+export function isCaregiver(child) {
   return isOwner(child) || child?.role === 'helper';
 }
 

@@ -1,5 +1,6 @@
 import { sendWrite } from '../api/writes';
 import { listChildSyncs } from '../storage/childSync';
+import { narrowRejectedShifts } from '../storage/narrowShifts';
 import { RETRY_MARK_ATTEMPTS } from '../storage/overlay';
 import {
   countFailedAttempt,
@@ -91,7 +92,12 @@ export function createQueue({ api, clock, database, notifyChange }, puller) {
       }
     }
 
-    if (isAccessInDoubt) await puller.refreshCircles();
+    if (isAccessInDoubt) {
+      await puller.refreshCircles();
+      const shiftWrites = await database.write(narrowRejectedShifts);
+      notifyWritesChanged(notifyChange, shiftWrites);
+      await deliverWrites(shiftWrites);
+    }
     if (isolatedError) throw isolatedError;
   }
 
