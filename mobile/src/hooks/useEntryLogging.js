@@ -11,6 +11,7 @@ import { useFormat } from './useFormat';
 import { useLocalSave } from './useLocalSave';
 import { openEntryDetail } from './useLogSheet';
 import { useShortName } from './useShortName';
+import { revealSavedRecord } from './useShownDay';
 
 /** Saves new entries and sleep ends at a chosen time, each with the toast that confirms it. */
 export function useEntryLogging() {
@@ -54,6 +55,7 @@ export function useEntryLogging() {
         occurredAt: clampedTimes[index].time,
       })),
     );
+    revealSavedRecord(entries[0].occurredAt);
     const undo = () =>
       save(async () => {
         await deleteEntries(entries);
@@ -77,6 +79,7 @@ export function useEntryLogging() {
     const endedSleeps = await Promise.all(
       sleeps.map((sleep, index) => endSleep(sleep, clampedTimes[index].time)),
     );
+    revealSavedRecord(endedSleeps[0].endedAt);
     const isSingle = endedSleeps.length === 1;
     const message = t(
       isSingle ? 'log.toast.awake' : 'log.toast.several.awake',

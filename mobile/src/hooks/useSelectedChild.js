@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
+import { getNow } from '../sync/clock';
 import { useCircles } from './useCircles';
 import { usePreferences } from './usePreferences';
+import { showDay } from './useShownDay';
 
 /** Returns the children that are not archived, in every circle. */
 export function useActiveChildren() {
@@ -22,9 +24,10 @@ export function useSelectedChild() {
 export function useOpenChild() {
   const navigation = useNavigation();
   return useCallback(
-    (childId, day = null) => {
+    (childId, day = getNow()) => {
       usePreferences.getState().selectChild(childId);
-      navigation.navigate('Tabs', { screen: 'Today', params: { day } }, { pop: true });
+      showDay(day);
+      navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     },
     [navigation],
   );

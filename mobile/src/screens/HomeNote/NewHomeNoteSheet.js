@@ -17,6 +17,7 @@ import { useCareActions } from '../../hooks/useCareActions';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { closeLogSheet } from '../../hooks/useLogSheet';
 import { useShortName } from '../../hooks/useShortName';
+import { showToday } from '../../hooks/useShownDay';
 import { createTextSchema } from '../../i18n/createTextSchema';
 import { getNow } from '../../sync/clock';
 import { entryIcons } from '../../theme';
@@ -67,6 +68,7 @@ export function NewHomeNoteSheet({ child }) {
       const doseFields = values.hasDose && toDoseFields(values);
       await createHomeNote({ childId: child.id, text: values.text, ...doseFields });
       closeLogSheet();
+      showToday();
       showToast({ message: t('care.homeNote.saved', { name }) });
     }),
   );

@@ -5,22 +5,25 @@ import { DiaryNotices } from '../../components/DiaryNotices';
 import { Heading } from '../../components/Heading';
 import { NoChildState } from '../../components/NoChildState';
 import { Screen } from '../../components/Screen';
-import { getDayRange } from '../../domain/days';
-import { useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSelectedChild } from '../../hooks/useSelectedChild';
+import { showDay, showToday, useShownDay } from '../../hooks/useShownDay';
 import { useRevokedChildren } from '../../hooks/useSyncStatus';
 import { AccessLostScreen } from './AccessLostScreen';
 import { Timeline } from './Timeline';
 import { TodayHeader } from './TodayHeader';
 
 /** One child's day. For a parent it is the Feed: the same screen, without the ways to log. */
-export function TodayScreen({ navigation, route }) {
+export function TodayScreen({ navigation }) {
   const { t } = useTranslation();
   const child = useSelectedChild();
   const selectedChildId = usePreferences((state) => state.selectedChildId);
   const revokedChildren = useRevokedChildren();
-  const today = useToday();
+  const { day, isToday } = useShownDay();
+
+  useEffect(() => navigation.addListener('tabPress', showToday), [navigation]);
+  // The screen unmounts at sign-out, and the next account starts on today.
+  useEffect(() => showToday, []);
 
   // The default child is remembered too, so that losing access to it is noticed.
   useEffect(() => {
@@ -40,20 +43,9 @@ export function TodayScreen({ navigation, route }) {
     );
   }
 
-  const requestedDay = route.params?.day;
-  const day = requestedDay && requestedDay < today.start ? getDayRange(requestedDay) : today;
-  // Today is stored as null, so that the screen follows the date past midnight.
-  const openDay = (time) => navigation.setParams({ day: time < today.start ? time : null });
-
   return (
     <Screen isScrollable={false} header={<TodayHeader child={child} />}>
-      <Timeline
-        key={child.id}
-        child={child}
-        day={day}
-        isToday={day === today}
-        onOpenDay={openDay}
-      />
+      <Timeline key={child.id} child={child} day={day} isToday={isToday} onOpenDay={showDay} />
     </Screen>
   );
 }
