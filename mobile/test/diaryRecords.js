@@ -54,3 +54,15 @@ export function buildHomeNote(time, overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildHandoff(start, end, overrides = {}) {
+  return {
+    clientId: randomUUID(),
+    childId: 'mila',
+    fromUserId: 'dana',
+    note: null,
+    summary: { startedAt: toTime(start), endedAt: toTime(end), openSleepStartedAt: null },
+    acknowledgedAt: null,
+    ...overrides,
+  };
+}

@@ -8,7 +8,6 @@ import limits from '../../api/limits.json';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormTextField } from '../../components/FormTextField';
-import { LoadingState } from '../../components/LoadingState';
 import { NoAccessScreen } from '../../components/NoAccessScreen';
 import { PillGroup } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
@@ -21,23 +20,27 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { useNow, useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useLatestEntries, useRecords } from '../../hooks/useRecords';
+import { useLatestEntries } from '../../hooks/useRecords';
 import { useShortName } from '../../hooks/useShortName';
+import { showToday } from '../../hooks/useShownDay';
 import { createTextSchema } from '../../i18n/createTextSchema';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { ShiftSummary } from './ShiftSummary';
+import { SummaryPending } from './SummaryPending';
+import { useShiftEntries } from './useShiftEntries';
 
 function RunningSummary({ child, shift, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   // The query's range ends at midnight, so that it doesn't change with every tick.
-  const records = useRecords(child.id, { start: shift.startedAt, end: useToday().end }).data;
+  const queryRange = { start: shift.startedAt, end: useToday().end };
+  const { entries, query } = useShiftEntries(child.id, queryRange);
   const openSleep = useLatestEntries(child.id).data?.openSleep;
-  if (!records) return <LoadingState />;
+  if (!entries) return <SummaryPending query={query} />;
   return (
     <ShiftSummary
       child={child}
-      entries={records.entries}
+      entries={entries}
       range={getShiftRange({ startedAt: shift.startedAt, endedAt: now })}
       now={now}
       openSleepText={
@@ -70,9 +73,9 @@ function HandoffForm({ navigation, shift, childList }) {
   const submit = handleSubmit(
     (values) =>
       save(async () => {
-        const childNotes = childList.map(({ id }) => [id, values[id]]);
-        await handOff(shift, Object.fromEntries(childNotes.filter(([, note]) => note)));
+        await handOff(shift, values);
         markSaved();
+        showToday();
         navigation.goBack();
         showToast({ message: t('care.end.done') });
       }),

@@ -6,12 +6,16 @@ import { ChildAvatar } from '../../components/ChildAvatar';
 import { Heading } from '../../components/Heading';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
+import { Typography } from '../../components/Typography';
 import { calculateTotals, selectEntries } from '../../domain/totals';
 import { useAuthorName } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useShortName } from '../../hooks/useShortName';
 import { createUseStyles, entryIcons, getEntryIcon } from '../../theme';
+
+// More than a long day has: the limit matters only for a shift that was left running.
+const MAX_DOSE_COUNT = 8;
 
 function listCountItems(totals, { t, format }) {
   return [
@@ -33,7 +37,7 @@ function listCountItems(totals, { t, format }) {
   ].filter(Boolean);
 }
 
-/** The totals of `entries` in a shift's `range`, the last mood, every dose, and any open sleep. */
+/** The totals of `entries` in a shift's `range`, the last mood, the doses, and any open sleep. */
 export function ShiftSummary({ child, entries, range, now, openSleepText }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -57,7 +61,7 @@ export function ShiftSummary({ child, entries, range, now, openSleepText }) {
   const doses = shiftEntries.filter(({ type }) => type === 'med');
   const items = [
     ...listCountItems(totals, { t, format }),
-    ...[...lastMoods, ...doses].map(createEntryItem),
+    ...[...lastMoods, ...doses.slice(0, MAX_DOSE_COUNT)].map(createEntryItem),
   ];
 
   return (
@@ -82,6 +86,11 @@ export function ShiftSummary({ child, entries, range, now, openSleepText }) {
             </View>
           ))}
         </View>
+      )}
+      {doses.length > MAX_DOSE_COUNT && (
+        <Typography variant="secondary" color="textSecondary">
+          {t('care.summary.earlierDoses', { count: doses.length - MAX_DOSE_COUNT })}
+        </Typography>
       )}
       {openSleepText && <Notice icon={entryIcons.sleep} color="sleep" message={openSleepText} />}
     </Card>

@@ -40,7 +40,7 @@ export function StartShiftScreen({ navigation, route }) {
     );
   }
 
-  const describePlace = (child) =>
+  const getRoomOrCircleName = (child) =>
     rooms.find(({ id }) => id === child.roomId)?.name ??
     (circles.length > 1 ? circles.find(({ id }) => id === child.circleId).name : undefined);
   const submit = () =>
@@ -66,7 +66,7 @@ export function StartShiftScreen({ navigation, route }) {
         options={options}
         selectedIds={selectedIds}
         onChange={setChosenIds}
-        getSubtitle={describePlace}
+        getSubtitle={getRoomOrCircleName}
       >
         {options.length > 2 && (
           <ChoiceRow

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -14,6 +15,9 @@ import { useToday } from '../../hooks/useNow';
 import { usePinnedNotes } from '../../hooks/useRecords';
 import { describeHomeDose } from '../../i18n/describeNotes';
 import { createUseStyles } from '../../theme';
+
+// Only a second caregiver acknowledges, so a sole nanny's notes pile up for whoever joins next.
+const INITIAL_NOTE_COUNT = 3;
 
 function PinnedNote({ label, text, doseText, onAcknowledge }) {
   const { t } = useTranslation();
@@ -53,6 +57,7 @@ export function PinnedNotes({ child }) {
   const today = useToday();
   const getAuthorName = useAuthorName();
   const { acknowledgeHandoff, acknowledgeHomeNote } = useCareActions();
+  const [shownCount, setShownCount] = useState(INITIAL_NOTE_COUNT);
   const { handoffs = [], homeNotes = [] } = usePinnedNotes(child.id).data ?? {};
 
   const notes = [
@@ -72,17 +77,30 @@ export function PinnedNotes({ child }) {
       onAcknowledge: () => acknowledgeHomeNote(homeNote),
     })),
   ].sort((first, second) => second.time - first.time);
+  const hiddenCount = notes.length - shownCount;
 
-  return notes.map(({ record, time, labelKey, ...noteProps }) => (
-    <PinnedNote
-      key={record.clientId}
-      label={t(labelKey, {
-        name: getAuthorName(record),
-        time: format.formatDayTime(time, today.start),
-      })}
-      {...noteProps}
-    />
-  ));
+  return (
+    <>
+      {notes.slice(0, shownCount).map(({ record, time, labelKey, ...noteProps }) => (
+        <PinnedNote
+          key={record.clientId}
+          label={t(labelKey, {
+            name: getAuthorName(record),
+            time: format.formatDayTime(time, today.start),
+          })}
+          {...noteProps}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          isCompact
+          variant="text"
+          label={t('care.showEarlierNotes', { count: hiddenCount })}
+          onPress={() => setShownCount(Infinity)}
+        />
+      )}
+    </>
+  );
 }
 
 const useStyles = createUseStyles(({ colors, spacing }) => ({
