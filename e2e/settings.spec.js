@@ -103,6 +103,23 @@ test('a device signed out from another one is told that nothing is lost', async 
   ).toBeVisible();
 });
 
+test('a device signed out from another one has no diary left', async ({
+  backend,
+  diary,
+  openDevice,
+}) => {
+  const device = await openDevice(diary.owner);
+  await openTodayTab(device.page);
+
+  await diary.owner.api.post('/auth/sign-out');
+
+  await expect(device.page.getByText("You've been signed out")).toBeVisible();
+  await device.failRequests('GET', '/circles', { status: 503, code: 'unavailable' });
+  await signInWithCode(device.page, backend, { email: diary.owner.user.email });
+  await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(device.page.getByText(diary.child.name)).toBeHidden();
+});
+
 test('signing out ends the session on the server', async ({ diary, openDevice }) => {
   const { page } = await openDevice(diary.owner);
 

@@ -135,6 +135,9 @@ test('devices', async ({ backend, openDevice }) => {
   await release();
   await expect(device.page.getByText('Galaxy Tab S9')).toBeVisible();
   await device.capture('settings/devices', { narrow: true });
+
+  await getButton(device.page, 'Sign out Galaxy Tab S9').click();
+  await device.capture('settings/devices-sign-out', { narrow: true });
 });
 
 test('deleting the account of a last owner', async ({ demo, openDevice }) => {
