@@ -49,7 +49,9 @@ export function useChildDrag({ listRef, bottomClearance, onDrop, onHold }) {
       });
       if (velocity !== 0 && Math.abs(offsetY.get()) >= MIN_DRAG_DISTANCE) {
         const distance = velocity * Math.min(time - (previousTime ?? time), MAX_FRAME_MS);
-        list.scrollToOffset({ offset: Math.max(0, list.getAbsoluteLastScrollOffset() + distance) });
+        const offset = Math.max(0, list.getAbsoluteLastScrollOffset() + distance);
+        // An animated scroll, the default, would restart on every frame and barely move.
+        list.scrollToOffset({ offset, animated: false });
       }
       setTargetGroup(findTarget(drag));
       previousTime = time;
