@@ -2,6 +2,7 @@ import limits from '../../mobile/src/api/limits.json';
 import { expect, test } from '../support/fixtures';
 import {
   chooseAction,
+  createDaycare,
   DRAG_HOLD_MS,
   fetchChild,
   getButton,
@@ -9,6 +10,8 @@ import {
   getTextField,
   openProfile,
   openProfileForm,
+  startShift,
+  TWO_ROOMS,
 } from '../support/rooms';
 
 const NARROW = { narrow: true };
@@ -84,6 +87,16 @@ for (const role of ['helper', 'parent']) {
     await capture(`child/profile-${role}`, { height: 1100 });
   });
 }
+
+test('choosing between two shifts', async ({ backend, openDevice }) => {
+  const { owner, children } = await createDaycare(backend, TWO_ROOMS);
+  await startShift(owner, [children.Leo, children.Mila]);
+  await startShift(owner, [children.Ada]);
+  const { page, capture } = await openDevice(owner);
+  await getButton(page, 'End my shift').click();
+  await expect(page.getByRole('dialog', { name: 'Which shift?' })).toBeVisible();
+  await capture('rooms/which-shift', NARROW);
+});
 
 test('several circles and archived children', async ({ demo, openDevice }) => {
   const { api } = demo.owner;

@@ -1,4 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect } from '@playwright/test';
+
 export const DRAG_HOLD_MS = 700;
+export const TWO_ROOMS = { Nursery: ['Leo', 'Mila'], Playroom: ['Ada'] };
 
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
@@ -34,7 +39,7 @@ export async function chooseAction(page, menuLabel, action) {
 }
 
 /** Lists the headings and children that Rooms has mounted, from top to bottom. */
-export async function listRoomRows(page) {
+async function listRoomRows(page) {
   const rows = page.getByRole('heading').or(getChildCard(page, '\\S+'));
   // The list recycles its rows, so their order in the document is not their order on screen.
   return rows.evaluateAll((elements) =>
@@ -46,6 +51,10 @@ export async function listRoomRows(page) {
       .sort((first, second) => first.top - second.top)
       .map(({ text }) => text),
   );
+}
+
+export function expectRows(page, expectedRows) {
+  return expect.poll(async () => (await listRoomRows(page)).join(', ')).toBe(expectedRows);
 }
 
 /**
@@ -71,4 +80,17 @@ export async function createDaycare(backend, childNamesByRoom) {
 export async function fetchChild(account, name) {
   const { children } = await account.api.get('/circles');
   return children.find((child) => child.name === name);
+}
+
+export async function changeProfile(account, name, changes) {
+  const { id, version } = await fetchChild(account, name);
+  await account.api.patch(`/children/${id}`, { baseVersion: version, ...changes });
+}
+
+export function startShift(account, children) {
+  return account.api.post('/shifts', {
+    clientId: randomUUID(),
+    childIds: children.map((child) => child.id),
+    startedAt: new Date().toISOString(),
+  });
 }
