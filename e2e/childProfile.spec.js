@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures';
 import {
+  changeProfile,
+  createDaycare,
   fetchChild,
   getButton,
   getChildCard,
@@ -19,11 +21,6 @@ async function createFamily(backend) {
   const owner = await backend.createAccount();
   const child = await backend.createChild(owner, { name: 'Mila', allergies: ['Egg'] });
   return { owner, child, parent: await backend.createMember('parent', [child], 'Priya') };
-}
-
-async function changeProfile(account, changes) {
-  const { id, version } = await fetchChild(account, 'Mila');
-  await account.api.patch(`/children/${id}`, { baseVersion: version, ...changes });
 }
 
 const getBanner = (page) => page.getByRole('button', { name: /^Allergic to/ });
@@ -91,6 +88,24 @@ test.describe('adding a child', () => {
       expect([circles.length, children.length]).toEqual([1, 1]);
     });
   }
+
+  test('an allergy added after a lost reply is saved to the same child', async ({
+    backend,
+    openDevice,
+  }) => {
+    const account = await backend.createAccount();
+    const { page, dropNextReply } = await openNewChildForm(openDevice, account);
+    await getButton(page, 'Born today').click();
+    await dropNextReply('POST', '/children');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('alert')).toBeVisible();
+
+    await getTextField(page, 'Allergies').fill('Peanut');
+    await getButton(page, 'Save').click();
+
+    await expect(getBanner(page)).toContainText('Allergic to Peanut');
+    expect((await account.api.get('/circles')).children).toHaveLength(1);
+  });
 
   test('leaving the form asks before it discards text', async ({ backend, openDevice }) => {
     const { page } = await openNewChildForm(openDevice, await backend.createAccount());
@@ -166,7 +181,7 @@ test.describe('editing a profile', () => {
     await openProfileForm(page, 'Mila');
     await getTextField(page, 'Instructions').fill('Naps at one');
 
-    await changeProfile(parent, { allergies: ['Egg', 'Sesame'] });
+    await changeProfile(parent, 'Mila', { allergies: ['Egg', 'Sesame'] });
     await expect(page.getByText('Someone just updated this profile')).toBeVisible();
     await getButton(page, 'Save').click();
 
@@ -175,13 +190,27 @@ test.describe('editing a profile', () => {
   });
 });
 
+test('an invite started from a profile has only that child selected', async ({
+  backend,
+  openDevice,
+}) => {
+  const { owner } = await createDaycare(backend, { Nursery: ['Leo', 'Mila'] });
+  const { page } = await openDevice(owner);
+  await openProfile(page, 'Mila');
+
+  await getButton(page, 'Invite a parent or helper').click();
+
+  await expect(page.getByRole('checkbox', { name: 'Mila' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Leo' })).not.toBeChecked();
+});
+
 test.describe('concurrent allergy edits', () => {
   async function causeConflict({ backend, openDevice }) {
     const { owner, parent } = await createFamily(backend);
     const { page } = await openDevice(owner);
     await openProfileForm(page, 'Mila');
     await getTextField(page, 'Allergies').fill('Peanut');
-    await changeProfile(parent, { allergies: ['Egg', 'Sesame'] });
+    await changeProfile(parent, 'Mila', { allergies: ['Egg', 'Sesame'] });
     await getButton(page, 'Save').click();
     await expect(page.getByRole('heading', { name: 'Two versions' })).toBeVisible();
     return { page, parent };
@@ -204,7 +233,7 @@ test.describe('concurrent allergy edits', () => {
   test('ask again after a further change', async ({ backend, openDevice }) => {
     const { page, parent } = await causeConflict({ backend, openDevice });
     await page.getByRole('radio', { name: 'Your version' }).click();
-    await changeProfile(parent, { allergies: ['Egg', 'Sesame', 'Kiwi'] });
+    await changeProfile(parent, 'Mila', { allergies: ['Egg', 'Sesame', 'Kiwi'] });
 
     await getButton(page, 'Save').click();
 

@@ -91,6 +91,7 @@ export function AllergiesField() {
         isLabelHidden
         placeholder={t('child.form.allergyPlaceholder')}
         hint={t('child.form.allergyHint')}
+        autoCorrect={false}
         trailing={addButton}
         submitBehavior={hasText ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={addTypedAllergies}

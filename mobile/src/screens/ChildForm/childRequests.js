@@ -1,23 +1,42 @@
 import { isOwner } from '../../domain/permissions';
 import { findConflicts, getChanges } from './profileChanges';
 
+const IDENTITY_FIELDS = ['circleId', 'name', 'birthDate'];
+
+function patchChild(api, base, changes) {
+  return api.patch(`/children/${base.id}`, { baseVersion: base.version, ...changes });
+}
+
+/**
+ * Finds the child that an earlier request of this form created, if its reply was lost. A child whose
+ * safety fields another user wrote never matches, so a retry cannot overwrite their allergies.
+ */
+function findCreatedChild({ children, user }, body, knownChildIds) {
+  return children.find(
+    (child) =>
+      !knownChildIds.includes(child.id) &&
+      IDENTITY_FIELDS.every((field) => child[field] === body[field]) &&
+      (child.safetyUpdatedBy ?? user.id) === user.id,
+  );
+}
+
 /**
  * Creates a child, and first a circle named `circleName` if the user owns none. It starts from the
- * server's state, so that a retry after a lost reply creates neither of them twice.
+ * server's state, so that a retry after a lost reply creates neither of them twice, and saves what
+ * was added to `profile` in between.
  * @returns {Promise<object>} The child.
  */
 export async function createChild(api, { profile, circleName, knownChildIds }) {
-  const { circles, children } = (await api.get('/circles')).data;
+  const state = (await api.get('/circles')).data;
   const circleId =
     profile.circleId ??
-    circles.find(isOwner)?.id ??
+    state.circles.find(isOwner)?.id ??
     (await api.post('/circles', { name: circleName })).data.id;
   const body = { ...profile, circleId };
 
-  const createdChild = children.find(
-    (child) => !knownChildIds.includes(child.id) && isEmpty(getChanges(child, body)),
-  );
-  return createdChild ?? (await api.post('/children', body)).data;
+  const createdChild = findCreatedChild(state, body, knownChildIds);
+  if (!createdChild) return (await api.post('/children', body)).data;
+  return (await patchChild(api, createdChild, getChanges(createdChild, body))).data;
 }
 
 /**
@@ -27,7 +46,7 @@ export async function createChild(api, { profile, circleName, knownChildIds }) {
  */
 export async function updateChild(api, { base, changes }) {
   try {
-    await api.patch(`/children/${base.id}`, { baseVersion: base.version, ...changes });
+    await patchChild(api, base, changes);
     return null;
   } catch (error) {
     if (error.code !== 'profile_conflict') throw error;
@@ -39,8 +58,4 @@ export async function updateChild(api, { base, changes }) {
     if (conflicts.length === 0) return updateChild(api, { base: latest, changes });
     return { latest, changes, conflicts };
   }
-}
-
-function isEmpty(object) {
-  return Object.keys(object).length === 0;
 }
