@@ -59,6 +59,8 @@ export function CircleMembers({ circle, onLeave }) {
           refreshing={isRefreshing}
           onRefresh={refreshLists}
           tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.card}
         />
       }
     >
