@@ -29,8 +29,10 @@ export function useChildrenWithPendingMoves() {
 export function useMoveChild() {
   const { t } = useTranslation();
   const getShortName = useShortName();
-  const { mutateAsync: sendMove } = useServerMutation((api, { childId, roomId }) =>
-    api.patch(`/children/${childId}`, { roomId }),
+  const { mutateAsync: sendMove } = useServerMutation(
+    (api, { childId, roomId }) => api.patch(`/children/${childId}`, { roomId }),
+    // Concurrent requests can arrive out of order, which would leave a child in the earlier room.
+    { scope: { id: 'moveChild' } },
   );
 
   return useCallback(

@@ -19,10 +19,12 @@ export function useServerQuery(key, fetchData, options) {
  * A mutation that resolves once `useCircles` shows its effect.
  *
  * @param {(api: import('axios').AxiosInstance, variables: any) => Promise<unknown>} sendRequest
- * @param {{isRemovingChildren?: boolean}} [options] The user's own removal of a child is not
- *   reported to them as lost access.
+ * @param {object} [options]
+ * @param {boolean} [options.isRemovingChildren] The user's own removal of a child is not reported
+ *   to them as lost access.
+ * @param {{id: string}} [options.scope] Mutations with the same scope id run in series.
  */
-export function useServerMutation(sendRequest, { isRemovingChildren = false } = {}) {
+export function useServerMutation(sendRequest, { isRemovingChildren = false, scope } = {}) {
   const api = useApi();
   const { engine, queryClient } = useDiary();
 
@@ -45,6 +47,7 @@ export function useServerMutation(sendRequest, { isRemovingChildren = false } = 
   }
 
   return useMutation({
+    scope,
     mutationFn: (variables) =>
       isRemovingChildren
         ? engine.expectRemoval(() => runMutation(variables))
