@@ -185,6 +185,23 @@ test('the Med sheet shows the last dose of each medicine, and one tap saves', as
   await expect(getRows(page, 'Vitamin D · 1 drop')).toContainText('Rosa');
 });
 
+test('an edit keeps its text when someone deletes the entry meanwhile', async ({
+  diary,
+  backend,
+}) => {
+  const { page, owner, child } = diary;
+  const entry = await backend.createEntry(owner, child, { type: 'note', data: { text: 'Rolled' } });
+  await getRows(page, 'Note').click();
+  const noteInput = page.getByRole('textbox', { name: 'Note' });
+  await noteInput.fill('Rolled over twice');
+
+  await owner.api.delete(`/entries/${entry.id}`);
+
+  await expect(page.getByText(/^Someone has just deleted this entry/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeDisabled();
+  await expect(noteInput).toHaveValue('Rolled over twice');
+});
+
 test('a note of 1,001 characters shows the limit and keeps the text', async ({ diary }) => {
   const { page } = diary;
   await logWithTile(page, 'Note');

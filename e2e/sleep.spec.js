@@ -56,6 +56,29 @@ test('"Still asleep?" takes the time that the child woke up', async ({ diary, ba
   await expect(getStatusCard(page)).toContainText(/Awake.*since 6:30\sam/i);
 });
 
+test("a helper's earlier end stands when someone ends the sleep meanwhile", async ({
+  backend,
+  openDevice,
+}) => {
+  const owner = await backend.createAccount({ displayName: 'Rosa' });
+  const child = await backend.createChild(owner);
+  const sleep = await backend.createEntry(owner, child, { type: 'sleep', minutesAgo: 17 * 60 });
+  const helper = await backend.createMember('helper', [child], 'Dana');
+  const { page } = await openDevice(helper);
+  await openTodayTab(page);
+  await page.getByRole('button', { name: 'Set end time' }).click();
+  await page.getByLabel('Woke up', { exact: true }).fill('06:30');
+  await owner.api.post(`/entries/${sleep.id}/end`, { endedAt: new Date().toISOString() });
+  await expect(getStatusCard(page)).toContainText('Awake');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await expect
+    .poll(() => owner.api.get(`/children/${child.id}/entries`))
+    .toMatchObject({ entries: [{ endedBy: helper.user.id }] });
+  await expect(getStatusCard(page)).toContainText(/Awake.*since 6:30\sam/i);
+});
+
 test('a past sleep is logged with its start and end', async ({ diary }) => {
   const { page } = diary;
   await openQuickLog(page);

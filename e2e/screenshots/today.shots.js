@@ -41,6 +41,7 @@ test('a filled day', async ({ demo, openDevice }) => {
 test('logging', async ({ demo, openDevice }) => {
   const device = await openToday(openDevice, demo.owner);
   const { page } = device;
+  await expect(getStatusCard(page)).toContainText('Asleep');
   const sheet = await openQuickLog(page);
   await device.capture('log/quick-log', { narrow: true });
   await sheet.getByRole('radio', { name: 'Pick a time' }).click();
@@ -62,9 +63,32 @@ test('logging', async ({ demo, openDevice }) => {
   await expect(getRows(page, 'Note')).toBeVisible();
 });
 
+test('logging for several children', async ({ demo, openDevice }) => {
+  const device = await openDevice(demo.owner);
+  const { page } = device;
+  await page.getByRole('button', { name: 'Log for several' }).click();
+  await page.getByRole('button', { name: 'Select all in Nursery' }).click();
+  await page.getByRole('button', { name: /^Log for \d children/ }).click();
+  await expect(getTile(page.getByRole('dialog'), 'Diaper')).toBeVisible();
+  await device.capture('log/several', { narrow: true });
+});
+
+test('an entry that is deleted during its edit', async ({ backend, openDevice }) => {
+  const owner = await backend.createAccount({ displayName: 'Rosa' });
+  const child = await backend.createChild(owner);
+  const entry = await backend.createEntry(owner, child, { type: 'note', data: { text: 'Rolled' } });
+  const device = await openToday(openDevice, owner);
+  await getRows(device.page, 'Note').click();
+  await device.page.getByRole('textbox', { name: 'Note' }).fill('Rolled over twice');
+  await owner.api.delete(`/entries/${entry.id}`);
+  await expect(device.page.getByText(/^Someone has just deleted/)).toBeVisible();
+  await device.capture('log/deleted');
+});
+
 for (const title of ['Feed', 'Diaper', 'Mood', 'Sleep']) {
   test(`${title} detail`, async ({ demo, openDevice }) => {
     const device = await openToday(openDevice, demo.owner);
+    await expect(getStatusCard(device.page)).toContainText('Asleep');
     await logWithTile(device.page, title);
     await device.page.getByRole('button', { name: /^(Add detail|Change time)$/ }).click();
     if (title === 'Feed') await device.page.getByRole('radio', { name: '120 ml' }).click();

@@ -36,17 +36,15 @@ export function EntryDetailSheet({ child, entry, isEnding }) {
 
   const saveChanges = async (values) => {
     const { endedAt, ...otherChanges } = getEntryChanges(entry, values);
-    // Giving a sleep its first end is open to every caregiver, so it is not an edit.
-    const isFirstEnd = endedAt !== undefined && currentEntry.endedAt == null;
-    const edits = isFirstEnd || endedAt === undefined ? otherChanges : { ...otherChanges, endedAt };
+    // Every caregiver may send an End, even if another ended the sleep after the form opened.
+    const isEndTap =
+      endedAt !== undefined &&
+      (currentEntry.endedAt == null || !canChangeSleepEnd(currentEntry, child, userId));
+    const edits = isEndTap || endedAt === undefined ? otherChanges : { ...otherChanges, endedAt };
     const isEdited = Object.keys(edits).length > 0 || currentEntry.syncStatus === 'rejected';
-    if (storedEntry === null) {
-      showToast({ message: t('log.toast.alreadyDeleted'), isError: true });
-      return;
-    }
     if (isEdited) await updateEntry(currentEntry, edits);
-    if (isFirstEnd) await endSleep({ ...currentEntry, ...edits }, endedAt);
-    if (isEdited || isFirstEnd) showToast({ message: t('log.toast.updated') });
+    if (isEndTap) await endSleep({ ...currentEntry, ...edits }, endedAt);
+    if (isEdited || isEndTap) showToast({ message: t('log.toast.updated') });
   };
 
   const subtitle = entry.importId
@@ -64,6 +62,7 @@ export function EntryDetailSheet({ child, entry, isEnding }) {
       }}
       getWindow={(_now, endedAt) => getEditWindow({ ...entry, endedAt }, lastSleep)}
       isEndOnly={!canEdit}
+      isDeleted={storedEntry === null}
       onSave={saveChanges}
       onDelete={canEdit && (() => requestDeletion(currentEntry, closeLogSheet))}
     />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalSave } from '../../hooks/useLocalSave';
@@ -18,8 +19,8 @@ import { EntryHeading } from './EntryHeading';
 import { TimeFields } from './TimeFields';
 
 /**
- * The form of a new or saved `entry`. With `isEndOnly`, it has just a sleep's end. `onSave`
- * receives `data`, `timeChoice` and `endedAt`.
+ * The form of a new or saved `entry`. With `isEndOnly`, it has just a sleep's end. With
+ * `isDeleted`, it keeps what was typed and can't be saved. `onSave` receives `data`, `timeChoice` and `endedAt`.
  */
 export function EntryFormSheet({
   child,
@@ -29,6 +30,7 @@ export function EntryFormSheet({
   initialTimes,
   getWindow,
   isEndOnly = false,
+  isDeleted = false,
   onSave,
   onDelete,
 }) {
@@ -75,8 +77,9 @@ export function EntryFormSheet({
           inputStyle={styles.shortText}
         />
       )}
+      {isDeleted && <Notice color="safety" icon="trash-outline" message={t('log.form.deleted')} />}
       <View style={styles.actions}>
-        {onDelete && (
+        {onDelete && !isDeleted && (
           <IconButton
             icon="trash-outline"
             color="danger"
@@ -87,6 +90,7 @@ export function EntryFormSheet({
         )}
         <Button
           label={isNew ? t('common.save') : t('common.done')}
+          disabled={isDeleted}
           onPress={submit}
           style={styles.saveButton}
         />
