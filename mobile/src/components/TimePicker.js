@@ -28,7 +28,11 @@ export function TimePicker({ label, value, getWindow, onChange }) {
 
   const timeWindow = getWindow(Math.max(now, value));
   const days = listWindowDays(timeWindow);
-  const bounds = { minimumDate: new Date(timeWindow.min), maximumDate: new Date(timeWindow.max) };
+  // The native picker displays a bound in place of a `value` beyond it, such as an imported time.
+  const bounds = {
+    minimumDate: new Date(Math.min(timeWindow.min, value)),
+    maximumDate: new Date(Math.max(timeWindow.max, value)),
+  };
   const dayLabel = t('log.time.dayOf', { label });
 
   const requestTime = (requestedTime) => {

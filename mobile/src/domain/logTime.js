@@ -29,6 +29,13 @@ export function getSleepStartWindow(now, lastSleep) {
   return excludeLastSleep(getLogWindow(now), lastSleep);
 }
 
+/** Returns the window for the start of a new sleep that ended at `endedAt`. */
+export function getPastSleepStartWindow(now, endedAt) {
+  const window = getLogWindow(now);
+  // An end that was chosen at the window's edge is outside it a moment later.
+  return { ...window, max: Math.max(endedAt, window.min), maxReason: 'afterEnd' };
+}
+
 /** Returns the window for a changed `occurredAt`. It counts from `loggedAt`, not from now. */
 export function getEditWindow(entry, lastSleep) {
   const window = {

@@ -9,6 +9,7 @@ import {
   clampTime,
   getEditWindow,
   getLogWindow,
+  getPastSleepStartWindow,
   getSleepEndWindow,
   getSleepStartWindow,
   listWindowDays,
@@ -106,4 +107,10 @@ describe('an edit', () => {
     const now = toTime('2026-01-10T09:00');
     expect(getSleepEndWindow(sleep, now)).toMatchObject({ min: sleep.occurredAt, max: now });
   });
+});
+
+test("a past sleep's start window stays ordered when its end has left the 24 hours", () => {
+  const now = toTime('2026-01-10T14:00');
+  const { min } = getLogWindow(now);
+  expect(getPastSleepStartWindow(now, min - 1000)).toMatchObject({ min, max: min });
 });

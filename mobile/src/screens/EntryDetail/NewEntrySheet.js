@@ -1,15 +1,10 @@
 import { useState } from 'react';
 
-import { getLogWindow } from '../../domain/logTime';
+import { getLogWindow, getPastSleepStartWindow } from '../../domain/logTime';
 import { useEntryLogging } from '../../hooks/useEntryLogging';
 import { getNow } from '../../sync/clock';
 import { EntryFormSheet } from './EntryFormSheet';
 import { INITIAL_SLEEP_LENGTH_MS } from './TimeFields';
-
-function getWindow(now, endedAt) {
-  const logWindow = getLogWindow(now);
-  return endedAt === null ? logWindow : { ...logWindow, max: endedAt, maxReason: 'afterEnd' };
-}
 
 /** The form for a note, a medicine that isn't on the list, or a sleep that is already over. */
 export function NewEntrySheet({ child, type, timeChoice }) {
@@ -31,7 +26,7 @@ export function NewEntrySheet({ child, type, timeChoice }) {
       child={child}
       entry={{ type, data: {} }}
       initialTimes={initialTimes}
-      getWindow={getWindow}
+      getWindow={type === 'sleep' ? getPastSleepStartWindow : getLogWindow}
       onSave={saveEntry}
     />
   );
