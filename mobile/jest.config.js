@@ -21,8 +21,12 @@ function createProject(platform) {
       packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
-    // Metro bundles the source; in the CommonJS build the worklets capture all of react-native.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    // Metro bundles these packages' source; the worklets of their CommonJS builds compile wrongly.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     clearMocks: true,
   };
 }

@@ -1,11 +1,13 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 import { useAdapters } from '../adapters/AdaptersContext';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useBottomInset } from '../navigation/useBottomClearance';
 import { createUseStyles, useTheme } from '../theme';
 import { askToDiscardChanges } from './Confirmation';
@@ -26,12 +28,17 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
   const { height } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const bottomInset = useBottomInset();
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const modalRef = useRef(null);
-  const isMountedRef = useRef(false);
+  // The content outlives this component in the library's portal, where React state can't reach it.
+  const [lifecycle] = useState(() => createStore(() => ({ isClosing: false })));
 
+  const closeIfOpen = () => {
+    if (!lifecycle.getState().isClosing) onClose();
+  };
   const requestClose = async () => {
     if (isDirty && !(await askToDiscardChanges(t))) return;
-    if (isMountedRef.current) onClose();
+    closeIfOpen();
   };
   const requestCloseRef = useRef(requestClose);
   useEffect(() => {
@@ -46,13 +53,16 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
   );
 
   useEffect(() => {
-    isMountedRef.current = true;
-    modalRef.current.present();
+    const modal = modalRef.current;
+    lifecycle.setState({ isClosing: false });
+    modal.present();
     return () => {
-      isMountedRef.current = false;
+      lifecycle.setState({ isClosing: true });
+      // Unmounting alone leaves the sheet in its portal if it has not begun to slide in yet.
+      modal.dismiss();
       Keyboard.dismiss();
     };
-  }, []);
+  }, [lifecycle]);
   useEffect(() => backButton.addListener(() => requestCloseRef.current()), [backButton]);
 
   return (
@@ -74,10 +84,11 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // The library also reports the end of the slide that unmounting starts.
-      onDismiss={() => isMountedRef.current && onClose()}
+      onDismiss={closeIfOpen}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           aria-label={label}
@@ -87,10 +98,17 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
           <SheetContext value>
             <SurfaceContext value>{children}</SurfaceContext>
           </SheetContext>
+          <ClosingGuard lifecycle={lifecycle} />
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A closing sheet slides other controls under the finger, so it ignores a repeated tap. */
+function ClosingGuard({ lifecycle }) {
+  const { isClosing } = useStore(lifecycle);
+  return isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 function SheetBackground({ style }) {

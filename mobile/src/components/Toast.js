@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 
 import { useIsCompact } from '../hooks/useIsCompact';
@@ -8,12 +7,12 @@ import { useTabBarClearance } from '../navigation/useBottomClearance';
 import { createUseStyles } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { TapGuard } from './TapGuard';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const PLAIN_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
-const TAP_GUARD_MS = 600;
 
 /**
  * Shows `message` above the tab bar and announces it.
@@ -31,6 +30,8 @@ export function showToast(toast) {
 }
 
 export function showErrorToast(t, error) {
+  // The library moves a toast above the keyboard only on iOS.
+  Keyboard.dismiss();
   showToast({ message: getErrorMessage(t, error), isError: true });
 }
 
@@ -41,18 +42,6 @@ export function hideToast() {
 function runAction(action) {
   hideToast();
   action.onPress();
-}
-
-/** The toast appears where a tile just was, so a double tap would otherwise land on Undo. */
-function TapGuard({ toast }) {
-  const [releasedToast, setReleasedToast] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setReleasedToast(toast), TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-  return releasedToast === toast ? null : (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  );
 }
 
 function ToastCard({ toast }) {
@@ -84,7 +73,7 @@ function ToastCard({ toast }) {
             />
           )}
         </View>
-        <TapGuard toast={toast} />
+        <TapGuard resetKey={toast} />
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import { showErrorToast } from '../components/Toast';
 /**
  * Returns a function that runs a write to the phone's database, with haptics when it is saved and a
  * toast when it is not. It ignores calls while a write runs and, with `isSingleUse`, after one has
- * succeeded: a closing sheet still receives taps.
+ * succeeded: the control stays on screen until the next render.
  */
 export function useLocalSave({ isSingleUse = false } = {}) {
   const { t } = useTranslation();

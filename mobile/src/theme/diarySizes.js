@@ -1,4 +1,5 @@
 export const diarySizes = {
+  logTileMinWidth: 68,
   logTileHeight: 116,
   railWidth: 2,
   swipeActionWidth: 72,

@@ -1,7 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { applyOpacity, createUseStyles, entryIcons, useTheme } from '../../theme';
+import { applyOpacity, createUseStyles, entryIcons, maxFontScales, useTheme } from '../../theme';
 import { diarySizes } from '../../theme/diarySizes';
 
 const BORDER_OPACITY = 0.3;
@@ -10,12 +12,15 @@ const BORDER_OPACITY = 0.3;
 export function LogTile({ type, icon = entryIcons[type], title, detail, onPress }) {
   const styles = useStyles();
   const { colors, tints } = useTheme();
+  // With large text the grid has fewer columns, so that no title breaks inside a word.
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.text);
   return (
     <Touchable
       aria-label={`${title}, ${detail}`}
       onPress={onPress}
       style={[
         styles.tile,
+        { minWidth: diarySizes.logTileMinWidth * fontScale },
         { backgroundColor: tints[type], borderColor: applyOpacity(colors[type], BORDER_OPACITY) },
       ]}
     >

@@ -10,6 +10,7 @@ import { Row } from '../../components/Row';
 import { SafetyBanner } from '../../components/SafetyBanner';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
+import { TapGuard } from '../../components/TapGuard';
 import { shiftDay } from '../../domain/days';
 import { resolveTimeChoice } from '../../domain/timeChoice';
 import { useAuthorName } from '../../hooks/useCircles';
@@ -105,6 +106,8 @@ export function MedicineSheet({ child, timeChoice }) {
         label={listed.length > 0 ? t('log.med.somethingElse') : t('log.med.typeOne')}
         onPress={() => openNewEntry(child.id, 'med', timeChoice)}
       />
+      {/* The rows slide in where the Med tile was, and one tap on a row saves a dose. */}
+      <TapGuard resetKey={child.id} />
     </Sheet>
   );
 }
