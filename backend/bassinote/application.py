@@ -52,7 +52,7 @@ def create_app(
     )
     app.state.runtime = Runtime(settings, mail_sender, push_sender, clock)
     app.state.scheduler = create_scheduler(app.state.runtime)
-    app.state.throttle = RequestThrottle(settings.user_requests_per_minute)
+    app.state.throttle = RequestThrottle(app.state.runtime, settings.user_requests_per_minute)
     register_error_handlers(app)
     app.include_router(api_router)
     app.routes.append(WebSocketRoute(SOCKET_PATH, create_socket_app(app.state.runtime)))

@@ -73,7 +73,7 @@ async def get_caller(
         raise UnauthenticatedError
     runtime = await get_runtime(request)
     claims = sessions.decode_token(runtime.settings, credentials.credentials)
-    request.app.state.throttle.count_request(claims.user_id, runtime.clock())
+    await request.app.state.throttle.count_request(claims.user_id)
     return Caller(runtime, claims)
 
 

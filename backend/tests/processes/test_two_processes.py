@@ -28,10 +28,12 @@ Servers = tuple[ServerProcess, ServerProcess]
 
 
 @contextmanager
-def run_servers(settings: Settings, directory: Path, redis_url: str) -> Iterator[Servers]:
+def run_servers(
+    settings: Settings, directory: Path, redis_url: str, **variables: str
+) -> Iterator[Servers]:
     with (
-        run_server_process(settings, directory, REDIS_URL=redis_url) as first_server,
-        run_server_process(settings, directory, REDIS_URL=redis_url) as second_server,
+        run_server_process(settings, directory, REDIS_URL=redis_url, **variables) as first_server,
+        run_server_process(settings, directory, REDIS_URL=redis_url, **variables) as second_server,
     ):
         yield first_server, second_server
 
@@ -90,13 +92,21 @@ def test_sign_out_closes_the_socket_on_the_other_process(api: Api, servers: Serv
     assert get_error(servers[1].route(actor).get("/me")) == (401, "unauthenticated")
 
 
-def test_rate_limit_is_shared(api: Api, servers: Servers) -> None:
+def test_sign_in_rate_limit_is_shared(api: Api, servers: Servers) -> None:
     actors = [server.route(api.sign_in("Rosa")) for server in servers] * 5
     body = {"email": "dana@example.com"}
 
     responses = send_concurrently([partial(actor.post, "/auth/code", body) for actor in actors])
 
     assert sorted(response.status_code for response in responses) == [204] * 5 + [429] * 5
+
+
+def test_request_rate_limit_is_shared(api: Api, settings: Settings, tmp_path: Path) -> None:
+    actor = api.sign_in("Rosa")
+    with run_servers(settings, tmp_path, str(REDIS_URL), USER_REQUESTS_PER_MINUTE="4") as servers:
+        responses = [server.route(actor).get("/me") for server in servers * 3]
+
+    assert [response.status_code for response in responses] == [200] * 4 + [429] * 2
 
 
 def test_no_pull_skips_a_concurrent_write(daycare: Daycare, servers: Servers) -> None:
