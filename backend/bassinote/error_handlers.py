@@ -52,9 +52,8 @@ def register_error_handlers(app: FastAPI) -> None:
         body = {"code": status.name.lower(), "message": status.phrase}
         return JSONResponse(body, status, error.headers)
 
-    # An IntegrityError means that a concurrent transaction invalidated a check made by this one.
-    # A retry sees that transaction's result and gets the definitive reply.
-    @app.exception_handler(exc.IntegrityError)
+    # On 503 a phone holds its whole queue. An IntegrityError can recur for one write, so it gets
+    # 500, which is also retried but lets the phone's other writes go ahead.
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
     async def handle_database_error(_request: Request, error: exc.SQLAlchemyError) -> JSONResponse:

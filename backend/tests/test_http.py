@@ -3,12 +3,15 @@
 import logging
 import sqlite3
 from collections.abc import Iterator
+from contextlib import suppress
+from uuid import uuid4
 
 import httpx2
 import pytest
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 
 from bassinote import limits
+from bassinote.errors import RateLimitedError
 from bassinote.logs import RedactingFormatter
 from bassinote.routes.throttle import RequestThrottle
 from bassinote.services import sleeps
@@ -65,7 +68,7 @@ def test_oversized_body_is_refused(client: httpx2.Client, is_chunked: bool) -> N
 
 
 def test_request_rate_is_limited_per_user_and_minute(api: Api, clock: FakeClock) -> None:
-    api.server.app.state.throttle = RequestThrottle(requests_per_minute=1)
+    api.server.app.state.throttle = RequestThrottle(api.server.runtime, requests_per_minute=1)
     actor, other_actor = api.sign_in("Rosa"), api.sign_in("Dana")
     actor.get("/me")
     clock.advance(seconds=45)
@@ -76,6 +79,19 @@ def test_request_rate_is_limited_per_user_and_minute(api: Api, clock: FakeClock)
     assert other_actor.get("/me").status_code == 200
     clock.advance(seconds=15)
     assert actor.get("/me").status_code == 200
+
+
+def test_request_rate_is_shared_to_within_one_batch_per_process(api: Api) -> None:
+    limit, batch_size, user_id = 300, 3, uuid4()
+    throttles = [RequestThrottle(api.server.runtime, limit) for _ in range(2)]
+    admitted_count = 0
+
+    for throttle in throttles * limit:
+        with suppress(RateLimitedError):
+            api.server.run(throttle.count_request(user_id))
+            admitted_count += 1
+
+    assert limit <= admitted_count < limit + batch_size * len(throttles)
 
 
 def test_default_rate_admits_a_queue_of_500_entries(daycare: Daycare) -> None:
@@ -89,6 +105,7 @@ def test_default_rate_admits_a_queue_of_500_entries(daycare: Daycare) -> None:
     ("error", "expected_error"),
     [
         (ValueError(PRIVATE_TEXT), (500, "internal_error")),
+        (IntegrityError("", {}, sqlite3.IntegrityError(PRIVATE_TEXT)), (500, "internal_error")),
         (OperationalError("", {}, sqlite3.OperationalError(PRIVATE_TEXT)), (503, "unavailable")),
     ],
 )
