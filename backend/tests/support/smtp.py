@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -26,9 +27,11 @@ class Inbox:
 
 
 @contextmanager
-def run_smtp_listener() -> Iterator[Inbox]:
+def run_smtp_listener(**controller_options: Any) -> Iterator[Inbox]:
     inbox = Inbox()
-    controller = Controller(inbox, "127.0.0.1", inbox.port, ready_timeout=WAIT_TIMEOUT_SECONDS)
+    controller = Controller(
+        inbox, "127.0.0.1", inbox.port, ready_timeout=WAIT_TIMEOUT_SECONDS, **controller_options
+    )
     controller.start()
     try:
         yield inbox
