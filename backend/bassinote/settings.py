@@ -25,12 +25,15 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str = "sqlite:///bassinote.sqlite3"
+    database_url: str = Field(
+        default="sqlite:///bassinote.sqlite3",
+        pattern=r"^(sqlite:///.+|postgres(ql)?(\+psycopg)?://)",
+    )
 
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
-    redis_url: str | None = None
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://")
     user_requests_per_minute: int = Field(default=12_000, gt=0)
 
     smtp_host: str

@@ -23,6 +23,15 @@ def test_start_names_the_missing_settings() -> None:
     assert "Traceback" not in result.stderr
 
 
+def test_start_names_the_malformed_addresses() -> None:
+    addresses = {"DATABASE_URL": "diary.sqlite3", "REDIS_URL": "127.0.0.1:6379"}
+
+    result = run_module("uvicorn", "bassinote.main:app", "--port=0", **addresses)
+
+    assert [name for name in addresses if name in result.stderr] == list(addresses)
+    assert "Traceback" not in result.stderr
+
+
 def test_kill_under_load_loses_no_acknowledged_write(
     daycare: Daycare, settings: Settings, tmp_path: Path, database: Database
 ) -> None:
