@@ -87,6 +87,7 @@ test('a session ended elsewhere signs the app out, and its queue goes with the n
   await logEntry(dana);
   await world.deliverMessages();
   expect(dana.token).toBeNull();
+  await dana.clearEndedSession();
 
   await world.waitForSync();
 

@@ -30,6 +30,22 @@ test("entries made after the backup come back from their author's phone", async 
   );
 });
 
+test("the session that a restore ends leaves the phone's only copy of an entry", async () => {
+  const { world, dana, logEntry } = fixture;
+  await createBackup();
+  const { clientId } = await logEntry(dana);
+  await world.deliverMessages();
+  await world.restoreBackup();
+  dana.app.engine.syncNow();
+  await world.completeExchanges();
+  expect(dana.token).toBeNull();
+
+  await dana.clearEndedSession();
+  await world.waitForSync();
+
+  expect(await readParentEntries()).toMatchObject([{ clientId }]);
+});
+
 test('an edit made after the backup comes back', async () => {
   const { dana, logEntry } = fixture;
   const mood = await logEntry(dana);

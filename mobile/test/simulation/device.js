@@ -1,4 +1,6 @@
 import { createApiClient } from '../../src/api/client';
+import { clearUserData } from '../../src/storage/clearUserData';
+import { getDatabaseName } from '../../src/storage/database';
 import { createClock } from '../../src/sync/clock';
 import { openDiary } from '../../src/sync/diary';
 import { createTestDatabases } from '../databases';
@@ -6,7 +8,6 @@ import { createDiaryReader } from '../diaryReader';
 import { createSimulatedAdapter } from './network';
 import { SimulatedSocket } from './socket';
 
-const DATABASE_NAME = 'diary';
 const STATEMENT_METHODS = ['execAsync', 'runAsync', 'getAllAsync', 'getFirstAsync'];
 
 class DiskFullError extends Error {}
@@ -35,6 +36,7 @@ export class Device {
   isDiskFull = false;
   #databases = createTestDatabases();
   #world;
+  #sessionEnd = null;
 
   constructor(world, name, account) {
     this.#world = world;
@@ -49,12 +51,16 @@ export class Device {
     const clock = createClock(() => world.timers.getTime() + this.clockErrorMs);
     const session = { baseUrl: world.server.url, token: this.token };
     const socket = new SimulatedSocket(session);
-    const api = createApiClient({ ...session, clock, onUnauthenticated: () => this.#signOut() });
+    const api = createApiClient({
+      ...session,
+      clock,
+      onUnauthenticated: (error) => this.#signOut(error),
+    });
     api.defaults.adapter = createSimulatedAdapter(world, this);
 
     let isAlive = true;
     const connection = interceptStatements(
-      await this.#databases.openDatabase(DATABASE_NAME),
+      await this.#databases.openDatabase(getDatabaseName(this.account.userId)),
       (source) => {
         if (isAlive && this.app) this.#injectDatabaseFault(source);
         return isAlive ? undefined : new Promise(() => {});
@@ -104,12 +110,18 @@ export class Device {
     if (!isOnline) this.app?.socket.drop();
   }
 
-  async dispose() {
-    this.killApp();
-    await this.#databases.deleteDatabase(DATABASE_NAME);
+  /** Runs the cleanup that follows a refused session. Without it, the app was killed first. */
+  clearEndedSession() {
+    return clearUserData(this.#databases, this.account.userId, this.#sessionEnd);
   }
 
-  #signOut() {
+  async dispose() {
+    this.killApp();
+    await this.#databases.deleteDatabase(getDatabaseName(this.account.userId));
+  }
+
+  #signOut({ details }) {
+    this.#sessionEnd = { reason: 'expired', syncEpoch: details?.syncEpoch };
     this.token = null;
     this.killApp();
   }
