@@ -58,6 +58,15 @@ describe('times', () => {
     );
   });
 
+  test.each([
+    ['2026-01-10T08:00', '2026-01-10T11:00', '8:00 am to 11:00 am'],
+    ['2026-01-09T08:00', '2026-01-09T11:00', 'yesterday 8:00 am to 11:00 am'],
+    ['2026-01-07T08:00', '2026-01-10T11:00', 'Jan 7, 8:00 am to today 11:00 am'],
+  ])('the range from %s to %s shows as "%s"', (start, end, expected) => {
+    const times = [start, end, '2026-01-10T12:00'].map(toTime);
+    expect(createEnglishFormat().formatTimeRange(...times)).toBe(expected);
+  });
+
   test('a birth date does not move west of UTC', () => {
     expect(createEnglishFormat().formatBirthDate('2026-06-02')).toBe('June 2, 2026');
   });

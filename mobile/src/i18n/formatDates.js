@@ -64,11 +64,16 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
     return t('format.dateTime', { date, time: formatTime(time) });
   }
 
+  /** Names today too: after a dated start, a bare time reads as that same date. */
+  function formatExplicitDayTime(time, now) {
+    const text = formatDayTime(time, now);
+    return getDayOffset(time, now) === 0 ? t('format.todayTime', { time: text }) : text;
+  }
+
   function formatTimeRange(start, end, now) {
-    const isOneDay = getDayOffset(start, end) === 0;
     return t('format.range', {
       start: formatDayTime(start, now),
-      end: isOneDay ? formatTime(end) : formatDayTime(end, now),
+      end: getDayOffset(start, end) === 0 ? formatTime(end) : formatExplicitDayTime(end, now),
     });
   }
 
