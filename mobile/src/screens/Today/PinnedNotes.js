@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { TapGuard } from '../../components/TapGuard';
 import { Typography } from '../../components/Typography';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useAuthorName } from '../../hooks/useCircles';
@@ -19,7 +20,7 @@ import { createUseStyles } from '../../theme';
 // Only a second caregiver acknowledges, so a sole nanny's notes pile up for whoever joins next.
 const INITIAL_NOTE_COUNT = 3;
 
-function PinnedNote({ label, text, doseText, onAcknowledge }) {
+function PinnedNote({ index, label, text, doseText, onAcknowledge }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -46,6 +47,8 @@ function PinnedNote({ label, text, doseText, onAcknowledge }) {
           onPress={() => save(onAcknowledge)}
         />
       </Card>
+      {/* Acknowledging the note above moves this one under the finger, still unread. */}
+      <TapGuard resetKey={index} />
     </Animated.View>
   );
 }
@@ -81,9 +84,10 @@ export function PinnedNotes({ child }) {
 
   return (
     <>
-      {notes.slice(0, shownCount).map(({ record, time, labelKey, ...noteProps }) => (
+      {notes.slice(0, shownCount).map(({ record, time, labelKey, ...noteProps }, index) => (
         <PinnedNote
           key={record.clientId}
+          index={index}
           label={t(labelKey, {
             name: getAuthorName(record),
             time: format.formatDayTime(time, today.start),
