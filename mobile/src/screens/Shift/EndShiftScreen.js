@@ -17,6 +17,7 @@ import { getShiftRange } from '../../domain/totals';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useCircles } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { useNow, useToday } from '../../hooks/useNow';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -55,6 +56,7 @@ function HandoffForm({ navigation, shift, childList }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const isCompact = useIsCompact();
   const getShortName = useShortName();
   const save = useLocalSave({ isSingleUse: true });
   const { handOff } = useCareActions();
@@ -86,6 +88,8 @@ function HandoffForm({ navigation, shift, childList }) {
     format.formatTimeRange(shift.startedAt, now, now),
     childList.length > 1 && t('care.end.childCount', { count: childList.length }),
   ]);
+  // A stacked summary fills a small screen, and would hide the note field below it.
+  const summary = <RunningSummary child={child} shift={shift} now={now} />;
   return (
     <Screen
       header={<StackHeading title={t('care.end.title')} subtitle={subtitle} />}
@@ -103,7 +107,7 @@ function HandoffForm({ navigation, shift, childList }) {
           onChange={setChildId}
         />
       )}
-      <RunningSummary child={child} shift={shift} now={now} />
+      {!isCompact && summary}
       <FormTextField
         key={child.id}
         control={control}
@@ -112,6 +116,7 @@ function HandoffForm({ navigation, shift, childList }) {
         placeholder={t('care.end.notePlaceholder')}
         multiline
       />
+      {isCompact && summary}
     </Screen>
   );
 }
