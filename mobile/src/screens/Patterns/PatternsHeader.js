@@ -9,6 +9,7 @@ import { OfflineChip } from '../../components/OfflineChip';
 import { PillGroup } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useActiveChildren } from '../../hooks/useSelectedChild';
 import { useShortName } from '../../hooks/useShortName';
@@ -67,6 +68,7 @@ function ChildTitle({ child }) {
 export function PatternsHeader({ child, hasCharts, dayCount, onChangeDayCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const options = DAY_COUNTS.map((count) => ({
     value: count,
     label: t('patterns.dayCount', { count }),
@@ -82,7 +84,8 @@ export function PatternsHeader({ child, hasCharts, dayCount, onChangeDayCount })
             options={options}
             value={dayCount}
             onChange={onChangeDayCount}
-            style={styles.pills}
+            isStretched={isCompact}
+            style={isCompact && styles.pills}
           />
         )}
       </View>

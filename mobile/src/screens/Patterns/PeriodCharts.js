@@ -29,8 +29,9 @@ export function PeriodCharts({ childId, period }) {
 
   const days = buildPatternDays(records.data.entries, period.range, now);
   const charts = buildCharts(days, { t, format });
-  if (charts.every((chart) => chart.isEmpty))
+  if (charts.every((chart) => chart.isEmpty)) {
     return <EmptyPeriod childId={childId} period={period} />;
+  }
 
   const [sleepChart, ...otherCharts] = charts;
   const renderCard = (chart) => (
