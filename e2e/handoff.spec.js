@@ -1,5 +1,6 @@
 import { test } from './support/diary';
 import { expect } from './support/fixtures';
+import { getChildCard } from './support/rooms';
 import { getRows, getStatusCard, logWithTile, openTodayTab } from './support/today';
 
 async function openAsMember({ backend, openDevice }, role, child, displayName) {
@@ -39,9 +40,7 @@ test('acceptance 8: the next helper sees the note until acknowledged, and the 4 
   await expect(senderPage.getByRole('button', { name: 'Got it' })).toHaveCount(0);
   await getRows(page, 'Handoff').click();
   await expect(page.getByText('4 entries')).toBeVisible();
-  await expect(
-    page.getByRole('group', { name: 'During the shift' }).getByRole('button'),
-  ).toHaveCount(4);
+  await expect(getRows(page, '')).toHaveCount(4);
   await page.getByRole('button', { name: 'Back' }).click();
   await pinnedNote.getByRole('button', { name: 'Got it' }).click();
   await expect(pinnedNote).toBeHidden();
@@ -64,6 +63,31 @@ test('a whole shift made offline arrives after reconnecting', async ({
   const pinnedNote = diary.page.getByRole('region', { name: /^From Dana/ });
   await expect(pinnedNote).toContainText('Spare clothes are in the bag', { timeout: 30_000 });
   await expect(getStatusCard(diary.page)).toContainText('Nobody is on shift');
+});
+
+test('a shift made offline still arrives when one of its children was erased meanwhile', async ({
+  diary,
+  backend,
+  openDevice,
+}) => {
+  const { owner, child } = diary;
+  const erasedChild = await backend.createChild(owner, { name: 'Noah', circleId: child.circleId });
+  const helperDevice = await openDevice(
+    await backend.createMember('helper', [child, erasedChild], 'Dana'),
+  );
+  const { page } = helperDevice;
+  await getChildCard(page, 'Mila').click();
+  await helperDevice.goOffline();
+  await getStatusCard(page).getByRole('button', { name: 'Start a shift' }).click();
+  await page.getByRole('checkbox', { name: 'Noah' }).click();
+  await page.getByRole('button', { name: 'Start my shift' }).click();
+  await handOff(page, 'Bottle in fridge');
+  await owner.api.delete(`/children/${erasedChild.id}`);
+
+  await helperDevice.goOnline();
+
+  const pinnedNote = diary.page.getByRole('region', { name: /^From Dana/ });
+  await expect(pinnedNote).toContainText('Bottle in fridge', { timeout: 30_000 });
 });
 
 test('an owner ends a forgotten shift', async ({ diary, backend, openDevice }) => {
@@ -128,4 +152,21 @@ test('an earlier day has its own entries and totals, and is shared as text', asy
     .toMatchObject([
       { message: expect.stringMatching(/^Mila · .*\n1 feed\n\n.*Bottle · 120\sml \(Rosa\)$/) },
     ]);
+});
+
+test('logging while an earlier day is shown brings the new row into view', async ({ diary }) => {
+  const { page } = diary;
+  await page.getByRole('button', { name: 'Previous day' }).click();
+
+  await logWithTile(page, 'Diaper');
+
+  await expect(getRows(page, 'Wet diaper')).toBeVisible();
+});
+
+test('the Today tab returns from an earlier day', async ({ diary: { page } }) => {
+  await page.getByRole('button', { name: 'Previous day' }).click();
+
+  await openTodayTab(page);
+
+  await expect(page.getByText('Nothing logged yet today')).toBeVisible();
 });
