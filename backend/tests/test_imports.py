@@ -102,6 +102,17 @@ def test_concurrent_imports_of_one_file_add_it_once(daycare: Daycare) -> None:
     assert len(list_live_entries(daycare.owner, daycare.child_id)) == 2
 
 
+def test_row_imported_while_the_file_is_parsed_is_not_added_again(
+    daycare: Daycare, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    import_file(daycare.owner, daycare.child_id, build_file(BOTTLE))
+    monkeypatch.setattr(imports, "list_known_keys", lambda *_args: set())
+
+    summary = import_file(daycare.owner, daycare.child_id, HISTORY)
+
+    assert (summary["entryCount"], summary["duplicateCount"]) == (1, 1)
+
+
 def test_deleted_entry_does_not_come_back_with_a_longer_export(daycare: Daycare) -> None:
     import_file(daycare.owner, daycare.child_id, HISTORY)
     bottle, _ = list_live_entries(daycare.owner, daycare.child_id)
@@ -216,6 +227,20 @@ def test_undo_reaches_devices_as_deletions_of_the_imported_entries(daycare: Dayc
     changes = daycare.parent.pull(daycare.child_id, since=cursor)["entries"]
     assert [(bool(entry["deletedAt"]), entry["data"]) for entry in changes] == [(True, {})] * 2
     assert len(list_live_entries(daycare.parent, daycare.child_id)) == 1
+
+
+def test_undo_reaches_devices_after_an_imported_entry_changed(daycare: Daycare) -> None:
+    summary = import_file(daycare.owner, daycare.child_id, HISTORY)
+    bottle, sleep = list_live_entries(daycare.owner, daycare.child_id)
+    daycare.helper.create_entry(daycare.child_id)
+    daycare.owner.delete(f"/entries/{bottle['id']}").raise_for_status()
+    cursor = daycare.parent.pull(daycare.child_id)["cursor"]
+
+    daycare.owner.delete(f"/imports/{summary['id']}")
+    later_entry = daycare.helper.create_entry(daycare.child_id)
+
+    changes = daycare.parent.pull(daycare.child_id, since=cursor)["entries"]
+    assert [entry["id"] for entry in changes] == [sleep["id"], bottle["id"], later_entry["id"]]
 
 
 def test_undone_file_imports_again_in_another_time_zone(daycare: Daycare) -> None:

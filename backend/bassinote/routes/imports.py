@@ -12,7 +12,6 @@ from bassinote.importers.parser import ParseOptions
 from bassinote.routes.dependencies import CallerDependency
 from bassinote.schemas.imports import Import, ImportForm, ImportSummary, TimeZone
 from bassinote.services import exports, imports
-from bassinote.services.access import Permission, require_child_permission
 
 router = APIRouter(tags=["imports"])
 
@@ -30,15 +29,15 @@ async def create_import(
     response: Response,
 ) -> ImportSummary:
     """Adds the file's new rows to the diary, all or nothing. `dryRun` only counts them."""
-    # The transaction checks again. This check keeps a stranger's file from being parsed.
-    await caller.read(require_child_permission, child_id, Permission.MANAGE)
+    known_keys = await caller.read(imports.list_known_keys, child_id)
     content = await form.file.read()
     if len(content) > limits.IMPORT_MAX_BYTES:
         raise BodyTooLargeError(f"file exceeds {limits.IMPORT_MAX_BYTES} bytes.", field="file")
 
     options = ParseOptions(form.time_zone, form.unit, form.date_order, form.source_child_name)
+    file_name = form.file.filename or ""
     prepared = await run_in_threadpool(
-        imports.prepare_import, content, form.file.filename or "", options, caller.runtime.clock()
+        imports.prepare_import, content, file_name, options, known_keys, caller.runtime.clock()
     )
     if form.dry_run:
         summary = await caller.read(imports.preview_import, child_id, prepared)

@@ -15,11 +15,9 @@ from sqlalchemy import (
     JSON,
     ColumnElement,
     Connection,
-    Subquery,
     Text,
     cast,
     column,
-    exists,
     func,
     literal,
     select,
@@ -27,13 +25,12 @@ from sqlalchemy import (
 )
 
 from bassinote.importers.parser import ParsedEntry
-from bassinote.models import entries, handoffs, home_notes
+from bassinote.models import entries
 from bassinote.models.base import UtcDateTime
 
-# The order of the values in each encoded row. `revision` holds the row's index in the file.
+# The order of the values in each encoded row. `revision` holds the row's index.
 ENCODED_COLUMNS = (
     entries.c.id,
-    entries.c.client_id,
     entries.c.import_key,
     entries.c.type,
     entries.c.occurred_at,
@@ -45,13 +42,11 @@ ENCODED_COLUMNS = (
 
 
 def encode_entries(parsed_entries: Sequence[ParsedEntry]) -> str:
-    # Ascending ids visit each page of their index once, which is much faster in a large database.
-    entry_ids = sorted(uuid4().hex for _ in parsed_entries)
-    client_ids = sorted(uuid4().hex for _ in parsed_entries)
+    # Consecutive ids are adjacent in their indexes. Random ones would rewrite a page for each row.
+    first_id = uuid4().int
     rows = [
         (
-            entry_ids[index],
-            client_ids[index],
+            UUID(int=first_id + index).hex,
             entry.key.hex,
             entry.values.type,
             _encode_instant(entry.values.occurred_at),
@@ -65,32 +60,13 @@ def encode_entries(parsed_entries: Sequence[ParsedEntry]) -> str:
     return json.dumps(rows, ensure_ascii=False)
 
 
-def select_new_rows(connection: Connection, child_id: UUID, encoded_entries: str) -> Subquery:
-    """Select the encoded rows that the child's diary lacks, with the names of ENCODED_COLUMNS."""
-    rows = _decode_rows(connection, encoded_entries)
-    key = rows.c.import_key
-    return (
-        select(rows)
-        .where(
-            # An imported entry that someone deleted keeps its key, so it does not come back.
-            ~exists().where(entries.c.child_id == child_id, entries.c.import_key == key),
-            # In Bassinote's own export, a record that was not imported has its id as its key.
-            ~exists().where(
-                entries.c.id == key, entries.c.child_id == child_id, entries.c.deleted_at.is_(None)
-            ),
-            ~exists().where(handoffs.c.id == key, handoffs.c.child_id == child_id),
-            ~exists().where(home_notes.c.id == key, home_notes.c.child_id == child_id),
-        )
-        .subquery("new_rows")
-    )
-
-
 def _encode_instant(instant: datetime | None) -> str | None:
     """Return a UTC instant in the format in which SQLAlchemy stores one on SQLite."""
     return instant.replace(tzinfo=None).isoformat(" ", "microseconds") if instant else None
 
 
-def _decode_rows(connection: Connection, encoded_entries: str) -> CTE:
+def select_encoded_rows(connection: Connection, encoded_entries: str) -> CTE:
+    """Select the result of `encode_entries`, with the names of ENCODED_COLUMNS."""
     is_sqlite = connection.dialect.name == "sqlite"
     document = literal(encoded_entries, Text)
     elements = (

@@ -5,16 +5,28 @@ from datetime import datetime
 from urllib.parse import unquote
 from uuid import UUID, uuid4
 
-from sqlalchemy import Subquery, and_, delete, func, insert, literal, select, update
+from sqlalchemy import (
+    FromClause,
+    and_,
+    delete,
+    func,
+    insert,
+    literal,
+    select,
+    true,
+    union_all,
+    update,
+)
 
 from bassinote.context import Context, UserContext
+from bassinote.database import build_upsert
 from bassinote.errors import NoAccessError
 from bassinote.importers.parser import ParsedFile, ParseOptions, parse_file
-from bassinote.models import EntryType, entries, imports
+from bassinote.models import EntryType, entries, handoffs, home_notes, imports
 from bassinote.schemas.imports import Import, ImportSummary, SkippedRow
 from bassinote.services.access import Permission, require_child_permission
 from bassinote.services.events import emit_child_changed
-from bassinote.services.import_rows import encode_entries, select_new_rows
+from bassinote.services.import_rows import encode_entries, select_encoded_rows
 from bassinote.services.revisions import allocate_revisions, begin_child_write
 
 FILE_NAME_MAX_LENGTH = 120
@@ -25,29 +37,49 @@ class PreparedImport:
     file_name: str
     time_zone_name: str | None
     parsed_file: ParsedFile
+    new_entry_count: int
     encoded_entries: str
     skipped_rows: list[SkippedRow]
 
 
+def list_known_keys(context: UserContext, child_id: UUID) -> set[UUID]:
+    """Return the keys of the rows that the child's diary already has."""
+    require_child_permission(context, child_id, Permission.MANAGE)
+    is_childs_entry = entries.c.child_id == child_id
+    keys = union_all(
+        # An imported entry that someone deleted keeps its key, so it does not come back.
+        select(entries.c.import_key).where(is_childs_entry, entries.c.import_key.is_not(None)),
+        # In Bassinote's own export, a record that was not imported has its id as its key.
+        select(entries.c.id).where(
+            is_childs_entry, entries.c.import_key.is_(None), entries.c.deleted_at.is_(None)
+        ),
+        select(handoffs.c.id).where(handoffs.c.child_id == child_id),
+        select(home_notes.c.id).where(home_notes.c.child_id == child_id),
+    )
+    return set(context.connection.scalars(keys))
+
+
 def prepare_import(
-    content: bytes, file_name: str, options: ParseOptions, now: datetime
+    content: bytes, file_name: str, options: ParseOptions, known_keys: set[UUID], now: datetime
 ) -> PreparedImport:
     """Do all the per-row work. It needs no transaction, and must not run inside one."""
     parsed_file = parse_file(content, options, now)
+    new_entries = [entry for entry in parsed_file.entries if entry.key not in known_keys]
     # React Native percent-encodes the name of an uploaded file.
     printable_name = "".join(filter(str.isprintable, unquote(file_name)))
     return PreparedImport(
         file_name=printable_name[:FILE_NAME_MAX_LENGTH],
         time_zone_name=str(options.time_zone) if parsed_file.uses_time_zone else None,
         parsed_file=parsed_file,
-        encoded_entries=encode_entries(parsed_file.entries),
+        new_entry_count=len(new_entries),
+        encoded_entries=encode_entries(new_entries),
         skipped_rows=[SkippedRow.model_validate(row) for row in parsed_file.skipped_rows],
     )
 
 
 def preview_import(context: UserContext, child_id: UUID, prepared: PreparedImport) -> ImportSummary:
     require_child_permission(context, child_id, Permission.MANAGE)
-    new_rows = select_new_rows(context.connection, child_id, prepared.encoded_entries)
+    new_rows = select_encoded_rows(context.connection, prepared.encoded_entries)
     return summarize_rows(context, prepared, new_rows)
 
 
@@ -66,7 +98,7 @@ def create_import(context: UserContext, child_id: UUID, prepared: PreparedImport
             created_at=context.now,
         )
     )
-    insert_entries(context, child_id, import_id, prepared.encoded_entries)
+    insert_entries(context, child_id, import_id, prepared)
 
     inserted_rows = select(entries).where(entries.c.import_id == import_id).subquery()
     summary = summarize_rows(context, prepared, inserted_rows)
@@ -83,7 +115,6 @@ def create_import(context: UserContext, child_id: UUID, prepared: PreparedImport
             last_occurred_at=summary.last_occurred_at,
         )
     )
-    allocate_revisions(context, child_id, len(prepared.parsed_file.entries))
     emit_child_changed(context, child_id)
     return summary.model_copy(update={"id": import_id})
 
@@ -106,20 +137,19 @@ def undo_import(context: UserContext, import_id: UUID) -> None:
     begin_child_write(context, child_id, Permission.MANAGE)
 
     is_imported_entry = entries.c.import_id == import_id
-    entry_count = context.connection.execute(
-        select(func.count()).where(is_imported_entry)
-    ).scalar_one()
-    revisions = allocate_revisions(context, child_id, entry_count)
-    numbered_entries = (
-        select(entries.c.id, func.row_number().over().label("number"))
-        .where(is_imported_entry)
-        .subquery()
-    )
+    first_revision, last_revision = context.connection.execute(
+        select(func.min(entries.c.revision), func.max(entries.c.revision)).where(is_imported_entry)
+    ).one()
+    if first_revision is None:
+        # A concurrent request undid the import while this one waited for the child's lock.
+        raise NoAccessError
+    # One offset moves every revision past the child's last, without numbering the rows.
+    revisions = allocate_revisions(context, child_id, last_revision - first_revision + 1)
     context.connection.execute(
         update(entries)
-        .where(entries.c.id == numbered_entries.c.id)
+        .where(is_imported_entry)
         .values(
-            revision=numbered_entries.c.number + (revisions.start - 1),
+            revision=entries.c.revision + (revisions.start - first_revision),
             deleted_at=context.now,
             data={},
             import_id=None,
@@ -132,15 +162,15 @@ def undo_import(context: UserContext, import_id: UUID) -> None:
 
 
 def insert_entries(
-    context: UserContext, child_id: UUID, import_id: UUID, encoded_entries: str
+    context: UserContext, child_id: UUID, import_id: UUID, prepared: PreparedImport
 ) -> None:
-    """Insert the new rows with the child's next revisions, which the caller then allocates."""
-    new_rows = select_new_rows(context.connection, child_id, encoded_entries)
-    first_revision = allocate_revisions(context, child_id, count=0).start
+    new_rows = select_encoded_rows(context.connection, prepared.encoded_entries)
+    first_revision = allocate_revisions(context, child_id, prepared.new_entry_count).start
     # An edit may move an entry within 24 hours before logged_at, so that is the entry's own time.
     logged_at = func.coalesce(new_rows.c.ended_at, new_rows.c.occurred_at)
     values = {
         **dict(new_rows.c.items()),
+        "client_id": new_rows.c.id,
         "child_id": literal(child_id, entries.c.child_id.type),
         "author_id": literal(context.user_id, entries.c.author_id.type),
         "import_id": literal(import_id, entries.c.import_id.type),
@@ -150,10 +180,19 @@ def insert_entries(
         "is_end_unknown": and_(new_rows.c.type == EntryType.SLEEP, new_rows.c.ended_at.is_(None)),
         "revision": new_rows.c.revision + first_revision,
     }
-    context.connection.execute(insert(entries).from_select(list(values), select(*values.values())))
+    context.connection.execute(
+        build_upsert(context.connection, entries)
+        # SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
+        .from_select(list(values), select(*values.values()).where(true()))
+        # Another import may have added a row since `list_known_keys`.
+        .on_conflict_do_nothing(
+            index_elements=[entries.c.child_id, entries.c.import_key],
+            index_where=entries.c.import_key.is_not(None),
+        )
+    )
 
 
-def summarize_rows(context: Context, prepared: PreparedImport, rows: Subquery) -> ImportSummary:
+def summarize_rows(context: Context, prepared: PreparedImport, rows: FromClause) -> ImportSummary:
     groups = context.connection.execute(
         select(
             rows.c.type,
