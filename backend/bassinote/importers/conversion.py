@@ -7,7 +7,13 @@ from bassinote import limits
 from bassinote.clock import normalize_instant
 from bassinote.importers.errors import RowSkippedError, SkipReason
 from bassinote.importers.quantities import VolumeUnit, sum_millilitres
-from bassinote.importers.source import EntryData, SourceEntry, describe_minutes, join_lines
+from bassinote.importers.source import (
+    EntryData,
+    SourceEntry,
+    build_minutes_data,
+    describe_minutes,
+    join_lines,
+)
 
 MEDICINE_MAX_LENGTHS = {"name": limits.MEDICATION_NAME_MAX_LENGTH, "dose": limits.DOSE_MAX_LENGTH}
 
@@ -28,7 +34,11 @@ def convert_entry(
     if (ended_at or occurred_at) > now:
         raise RowSkippedError(SkipReason.FUTURE_TIME, _format_time(entry.end or entry.start))
 
-    data, overflow_text = _fit_to_limits(entry.data)
+    data = entry.data
+    if entry.type == "feed" and ended_at:
+        data = data | build_minutes_data((ended_at - occurred_at) / timedelta(minutes=1))
+        ended_at = None
+    data, overflow_text = _fit_to_limits(data)
     if amount_ml := _get_amount_ml(entry, unit):
         data["amountMl"] = amount_ml
 

@@ -22,12 +22,12 @@ SPREADSHEET_EPOCH = datetime.combine(date(1899, 12, 30), time.min)
 
 YEAR = r"(?P<year>\d{4}|\d\d)"
 YEAR_FIRST_DATE = re.compile(r"(?P<year>\d{4})[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)")
-# Every locale that separates a date with dots writes the day first.
-DOTTED_DATE = re.compile(rf"(?P<day>\d\d?)\. ?(?P<month>\d\d?)\. ?{YEAR}")
 DAY_THEN_NAME_DATE = re.compile(rf"(?P<day>\d\d?)\.?[- ](?P<month>[a-z]{{3,9}})\.?[- ]{YEAR}")
 NAME_THEN_DAY_DATE = re.compile(rf"(?P<month>[a-z]{{3,9}})\.? (?P<day>\d\d?),? {YEAR}")
-UNAMBIGUOUS_DATES = (YEAR_FIRST_DATE, DOTTED_DATE, DAY_THEN_NAME_DATE, NAME_THEN_DAY_DATE)
-ORDER_DEPENDENT_DATE = re.compile(rf"(?P<first>\d\d?)[-/](?P<second>\d\d?)[-/]{YEAR}")
+UNAMBIGUOUS_DATES = (YEAR_FIRST_DATE, DAY_THEN_NAME_DATE, NAME_THEN_DAY_DATE)
+ORDER_DEPENDENT_DATE = re.compile(
+    rf"(?P<first>\d\d?)(?:[-/]|\. ?)(?P<second>\d\d?)(?:[-/]|\. ?){YEAR}"
+)
 SPREADSHEET_SERIAL = re.compile(r"[3-9]\d{4}(?:[.,]\d+)?")
 TIMESTAMP = re.compile(
     r"(?P<date>.{6,20}?)(?:t|,? |,? at )"
@@ -53,8 +53,11 @@ def infer_date_order(values: Iterable[str]) -> DateOrder | None:
 
 
 def parse_date(value: str, date_order: DateOrder | None) -> date:
+    spelling = normalize_keyword(value)
+    if SPREADSHEET_SERIAL.fullmatch(spelling) or TIMESTAMP.fullmatch(spelling):
+        return parse_timestamp(value, date_order).date()
     try:
-        return _parse_date(normalize_keyword(value), date_order)
+        return _parse_date(spelling, date_order)
     except ValueError as error:
         raise RowSkippedError(SkipReason.INVALID_TIME, value) from error
 
@@ -77,6 +80,10 @@ def parse_timestamp(value: str, date_order: DateOrder | None) -> datetime:
 def _parse_date(spelling: str, date_order: DateOrder | None) -> date:
     if match := ORDER_DEPENDENT_DATE.fullmatch(spelling):
         first, second = match["first"], match["second"]
+        # Locales that use dots write the day first. The file's own order comes before that, since
+        # a spreadsheet in such a locale rewrites the month-first "3/7/20" as "03.07.2020".
+        if date_order is None and "." in spelling:
+            date_order = "dayFirst"
         if date_order is None and int(first) != int(second) and max(int(first), int(second)) <= 12:
             raise AmbiguousDateError(spelling)
         day, month = (first, second) if date_order == "dayFirst" else (second, first)

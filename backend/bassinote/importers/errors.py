@@ -34,6 +34,16 @@ class MalformedCsvError(FileRefusedError):
         )
 
 
+class MixedHeadersError(FileRefusedError):
+    code = "import_mixed_headers"
+
+    def __init__(self, line_number: int) -> None:
+        super().__init__(
+            f"Line {line_number} is a header with other columns. Import each export separately.",
+            details={"line": line_number},
+        )
+
+
 class TooManyRowsError(FileRefusedError):
     code = "import_too_many_rows"
 

@@ -5,19 +5,24 @@ from decimal import Decimal
 from typing import Literal, NamedTuple
 
 from bassinote.importers.errors import RowSkippedError, SkipReason
-from bassinote.importers.text import normalize_spacing
+from bassinote.importers.text import normalize_keyword, normalize_spacing
 
 VolumeUnit = Literal["ml", "oz"]
 
 ML_PER_UNIT: dict[VolumeUnit, Decimal] = {"ml": Decimal(1), "oz": Decimal("29.5735")}
 UNITS_BY_SPELLING: dict[str, VolumeUnit] = {"ml": "ml", "oz": "oz", "floz": "oz"}
+SECONDS_BY_UNIT = {
+    **dict.fromkeys(("s", "sec", "secs", "second", "seconds"), 1),
+    **dict.fromkeys(("m", "min", "mins", "minute", "minutes"), 60),
+    **dict.fromkeys(("h", "hr", "hrs", "hour", "hours"), 3600),
+}
 
 NUMBER = r"(?:\d{1,9}(?:[.,]\d*)?|[.,]\d+)"
 DECIMAL = re.compile(rf"\+?{NUMBER}(?:[eE](?:-\d\d?|\+?0?[0-4]))?")
 GROUPED_INTEGER = re.compile(r"\d{1,3}(?:[.,'\s]\d{3}){1,2}")
 THOUSANDS_OR_DECIMAL = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 NUMBER_WITH_UNIT = re.compile(rf"(?P<number>{DECIMAL.pattern})\s*(?P<unit>[a-zA-Z][a-zA-Z. ]*)?")
-DURATION_UNIT = re.compile(r"\s?(?:min|sec|s)$")
+DURATION_WITH_UNIT = re.compile(r"(?P<number>.+?) ?(?P<unit>[a-z]+)\.?")
 # As millilitres this is either about 1 or over 1,000, and the entry limits allow both.
 AMBIGUOUS_AMOUNT = re.compile(r"1[.,]\d{3}")
 
@@ -37,12 +42,18 @@ def parse_decimal(value: str) -> float:
     return float(number.replace(",", "."))
 
 
-def parse_duration(value: str) -> float:
-    """Parse a count of seconds or minutes, which may have thousands separators. Empty is 0."""
-    number = DURATION_UNIT.sub("", value)
+def parse_minutes(value: str, default_unit: Literal["s", "min"]) -> float:
+    """Parse a duration such as "1,200" or "20 min" into minutes. Empty is 0."""
+    if not value:
+        return 0
+    spelling = normalize_keyword(value)
+    match = DURATION_WITH_UNIT.fullmatch(spelling)
+    number, unit = match.groups() if match else (spelling, default_unit)
     if GROUPED_INTEGER.fullmatch(number):
-        return int(re.sub(r"\D", "", number))
-    return parse_decimal(number) if value else 0
+        number = re.sub(r"\D", "", number)
+    if unit not in SECONDS_BY_UNIT or not DECIMAL.fullmatch(number):
+        raise RowSkippedError(SkipReason.INVALID_NUMBER, value)
+    return parse_decimal(number) * (SECONDS_BY_UNIT[unit] / 60)
 
 
 def parse_volumes(value: str, unit: str = "") -> tuple[Volume, ...]:

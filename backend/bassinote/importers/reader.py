@@ -9,6 +9,7 @@ from itertools import islice
 from bassinote.importers.dates import DateOrder, infer_date_order
 from bassinote.importers.errors import (
     MalformedCsvError,
+    MixedHeadersError,
     NotUtf8Error,
     TooManyRowsError,
     UnknownFormatError,
@@ -48,7 +49,7 @@ def read_table(content: bytes, sources: Sequence[Source], date_order: DateOrder 
         raise NotUtf8Error from error
 
     header = _find_header(lines, sources)
-    records = list(islice(_iterate_records(lines, header), IMPORT_MAX_ROWS + 1))
+    records = list(islice(_iterate_records(lines, header, sources), IMPORT_MAX_ROWS + 1))
     check_row_count(len(records))
 
     column_indexes = {name: index for index, name in reversed(list(enumerate(header.columns)))}
@@ -76,20 +77,32 @@ def _find_header(lines: Iterator[str], sources: Sequence[Source]) -> Header:
                 csv.reader([line[:HEADER_MAX_LENGTH]], delimiter=delimiter, skipinitialspace=True)
             )
             columns = [normalize_name(cell) for cell in cells]
-            for source in sources:
-                if all(normalize_name(column) in columns for column in source.required_columns):
-                    return Header(source, line_number, delimiter, columns)
+            if source := _find_source(columns, sources):
+                return Header(source, line_number, delimiter, columns)
     raise UnknownFormatError
 
 
-def _iterate_records(lines: Iterator[str], header: Header) -> Iterator[tuple[int, list[str]]]:
+def _find_source(columns: list[str], sources: Sequence[Source]) -> Source | None:
+    for source in sources:
+        if all(normalize_name(column) in columns for column in source.required_columns):
+            return source
+    return None
+
+
+def _iterate_records(
+    lines: Iterator[str], header: Header, sources: Sequence[Source]
+) -> Iterator[tuple[int, list[str]]]:
     """Yield each record with the line it starts on, without empty rows and repeated headers."""
     # Without `strict`, an unclosed quote swallows every later row into one cell.
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
     line_number = header.line_number + 1
     try:
         for cells in reader:
-            if any(map(str.strip, cells)) and not _is_repeated_header(cells, header):
+            if columns := _read_later_header(cells, header, sources):
+                # The rows below it would be read with the first header's columns.
+                if columns != header.columns[: len(columns)]:
+                    raise MixedHeadersError(line_number)
+            elif any(map(str.strip, cells)):
                 yield line_number, cells
             line_number = header.line_number + reader.line_num + 1
             if line_number > MAX_LINE_COUNT:
@@ -98,9 +111,14 @@ def _iterate_records(lines: Iterator[str], header: Header) -> Iterator[tuple[int
         raise MalformedCsvError(line_number) from error
 
 
-def _is_repeated_header(cells: list[str], header: Header) -> bool:
-    # A file joined from two exports has the second one's byte-order mark before its header.
-    return len(cells) > 2 and all(
-        normalize_name(cell.strip('\ufeff"')) == column
-        for cell, column in zip(cells, header.columns, strict=False)
-    )
+def _read_later_header(cells: list[str], header: Header, sources: Sequence[Source]) -> list[str]:
+    """Return the columns of a header in a file joined from two exports, or [] for another row."""
+    if not cells or _normalize_header_cell(cells[0]) not in header.columns:
+        return []
+    columns = [_normalize_header_cell(cell) for cell in cells]
+    return columns if _find_source(columns, sources) else []
+
+
+def _normalize_header_cell(cell: str) -> str:
+    # The second export's byte-order mark comes before the opening quotation mark of its header.
+    return normalize_name(cell.strip('\ufeff"'))

@@ -1,5 +1,6 @@
 """What a source module declares, and the entries it makes from a row."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -13,6 +14,9 @@ from bassinote.importers.row import Row
 SourceName = Literal["bassinote", "huckleberry", "nara", "babyBuddy", "babyConnect"]
 EntryData = dict[str, str | float | bool]
 
+WET_WORDS = {"wet", "pee", "both", "mixed"}
+DIRTY_WORDS = {"dirty", "poo", "poop", "poopy", "bm", "both", "mixed"}
+
 
 @dataclass(slots=True)
 class SourceEntry:
@@ -22,6 +26,7 @@ class SourceEntry:
     start: datetime
     data: EntryData = field(default_factory=dict)
     text: str = ""
+    # A feed's end is not stored: it gives the feed's minutes once the time zone is known.
     end: datetime | None = None
     volumes: tuple[Volume, ...] = ()
     # The duration that the file states, which tells the two passes of a repeated hour apart.
@@ -81,10 +86,11 @@ def get_milk_type(description: str) -> str | None:
 
 
 def build_feed(start: datetime, kind: str, minutes: float, text: str) -> SourceEntry:
-    data: EntryData = {"kind": kind}
-    if minutes:
-        data["minutes"] = max(1, round(minutes))
-    return SourceEntry("feed", start, data, text)
+    return SourceEntry("feed", start, {"kind": kind, **build_minutes_data(minutes)}, text)
+
+
+def build_minutes_data(minutes: float) -> EntryData:
+    return {"minutes": max(1, round(minutes))} if minutes else {}
 
 
 def build_bottle(
@@ -113,10 +119,9 @@ def build_breastfeed(
 
 def build_diaper(start: datetime, description: str, text: str) -> SourceEntry:
     """Build a diaper from a tracker's words for its contents, such as "Poo:large" or "BM+Wet"."""
-    words = description.casefold()
-    is_both = "both" in words or "mixed" in words
-    is_wet = is_both or "wet" in words or "pee" in words
-    is_dirty = is_both or "dirty" in words or "poo" in words or "bm" in words
+    # Whole words only: a description can be a sentence with the child's name, such as Poonam.
+    words = set(re.findall(r"[a-z]+", description.casefold()))
+    is_wet, is_dirty = bool(words & WET_WORDS), bool(words & DIRTY_WORDS)
     if not (is_wet or is_dirty or "dry" in words):
         # Neither flag means a dry diaper, which this row does not say.
         return build_note(start, describe_activity("Diaper", description), text)

@@ -34,6 +34,7 @@ START = "2/14/26 9:00 PM"
             {"wet": True, "dirty": True, "text": "Large"},
         ),
         (",Diaper,,BM,Iris had a poopy diaper", "diaper", {"wet": False, "dirty": True}),
+        (",Diaper,,,Poonam had a dry diaper", "diaper", {"wet": False, "dirty": False}),
         (",Sleep,,,Iris slept in the car (20m)", "sleep", {"text": "In the car"}),
         (",Medicine,,,Iris took 2 ml of Iron", "med", {"name": "Iron", "dose": "2 ml"}),
         (",Weight,14,lbs,Iris's weight: 14 lbs", "note", {"text": "Iris's weight: 14 lbs"}),

@@ -3,7 +3,14 @@ from datetime import timedelta
 import pytest
 
 from bassinote.importers.errors import AnswersNeededError, MixedDateOrderError
-from tests.importers.parsing import HUCKLEBERRY, list_values, parse_entry, parse_lines, parse_utc
+from tests.importers.parsing import (
+    BABY_BUDDY_FEEDING,
+    HUCKLEBERRY,
+    list_values,
+    parse_entry,
+    parse_lines,
+    parse_utc,
+)
 
 
 def build_row(start: str, end: str = "", duration: str = "") -> str:
@@ -83,3 +90,38 @@ def test_sleep_across_a_clock_change_keeps_its_elapsed_time(
     entry = parse_entry(HUCKLEBERRY, row, time_zone="America/Chicago")
 
     assert entry.ended_at == entry.occurred_at + timedelta(minutes=expected_minutes)
+
+
+def test_dotted_date_is_day_first_when_the_file_proves_no_order() -> None:
+    entry = parse_entry(HUCKLEBERRY, build_row("01.02.2026 09:00"))
+
+    assert entry.occurred_at == parse_utc("2026-02-01 09:00")
+
+
+@pytest.mark.parametrize("proof", ["2/14/26 9:00 PM", "02.14.2026 21:00"])
+def test_dotted_date_follows_a_month_first_file(proof: str) -> None:
+    parsed_file = parse_lines(HUCKLEBERRY, build_row("02.01.2026 09:00"), build_row(proof))
+
+    assert list_values(parsed_file)[0].occurred_at == parse_utc("2026-02-01 09:00")
+
+
+@pytest.mark.parametrize(
+    "times", ["2026-03-08 01:50,2026-03-08 03:05", "2025-11-02 01:50,2025-11-02 01:05"]
+)
+@pytest.mark.parametrize(
+    ("header", "row_template"),
+    [(HUCKLEBERRY, "Feed,{},,,Breast,,"), (BABY_BUDDY_FEEDING, "1,1,Iris,,{},formula,bottle,,,")],
+)
+def test_feed_across_a_clock_change_keeps_its_elapsed_minutes(
+    header: str, row_template: str, times: str
+) -> None:
+    entry = parse_entry(header, row_template.format(times), time_zone="America/New_York")
+
+    assert (entry.data["minutes"], entry.ended_at) == (15, None)
+
+
+@pytest.mark.parametrize("spelling", ["2026-02-14", "46067", "2/14/26 0:00"])
+def test_measurement_date_spelling_is_read(spelling: str) -> None:
+    entry = parse_entry("child_id,weight,date", f"1,6.2,{spelling}")
+
+    assert entry.occurred_at == parse_utc("2026-02-14 12:00")

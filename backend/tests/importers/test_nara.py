@@ -1,6 +1,8 @@
 import csv
 import io
 
+import pytest
+
 from bassinote.importers.errors import SkipReason
 from bassinote.importers.parser import ParsedFile, SkippedRow
 from tests.importers.parsing import list_values, parse_lines, parse_utc
@@ -33,8 +35,9 @@ def test_epoch_decides_the_instant_whatever_time_zone_is_chosen() -> None:
     assert not parsed_file.uses_time_zone
 
 
-def test_epoch_rounded_by_a_spreadsheet_gives_way_to_local_time_and_row_zone() -> None:
-    parsed_file = parse_activity("Sleep", {"Start Date/time (Epoch)": "1.77108E+12"})
+@pytest.mark.parametrize("epoch", ["1.77108E+12", "1771080000000"])
+def test_rounded_epoch_is_replaced_by_local_time_and_row_zone(epoch: str) -> None:
+    parsed_file = parse_activity("Sleep", {"Start Date/time (Epoch)": epoch})
 
     assert list_values(parsed_file)[0].occurred_at == parse_utc("2026-02-14 14:00")
 
@@ -110,3 +113,16 @@ def test_activity_key_identifies_a_row_that_was_edited() -> None:
     edited = parse_activity("Sleep", {"Note": "In the pram"})
 
     assert edited.entries[0].key == original.entries[0].key
+
+
+@pytest.mark.parametrize("duration", ["1200", "1,200", "1200 Seconds", "1200s", "20 min"])
+def test_duration_is_read_in_its_own_unit(duration: str) -> None:
+    data = list_data("Breastfeed", {"[Breastfeed] Left Duration (Seconds)": duration})
+
+    assert data == [{"kind": "breastLeft", "minutes": 20}]
+
+
+def test_duration_in_an_unknown_unit_is_skipped() -> None:
+    parsed_file = parse_activity("Breastfeed", {"[Breastfeed] Left Duration (Seconds)": "5 kg"})
+
+    assert parsed_file.skipped_rows == [SkippedRow(2, SkipReason.INVALID_NUMBER, "5 kg")]

@@ -96,6 +96,18 @@ def test_unclosed_quote_is_refused_with_its_line() -> None:
     assert (refusal.code, refusal.details) == ("import_malformed_csv", {"line": 3})
 
 
+def test_later_header_with_other_columns_is_refused_with_its_line() -> None:
+    lines = [
+        BABY_BUDDY_FEEDING,
+        "id,child_id,child_first_name,child_last_name,start,end,nap,notes,tags",
+        "1,1,Iris,,2026-02-14 09:00,2026-02-14 10:00,1,,",
+    ]
+
+    refusal = get_refusal("\n".join(lines).encode())
+
+    assert (refusal.code, refusal.details) == ("import_mixed_headers", {"line": 2})
+
+
 def test_file_over_the_row_limit_is_refused() -> None:
     refusal = get_refusal((ORIGINAL + f"{BOTTLE}\n" * IMPORT_MAX_ROWS).encode())
 

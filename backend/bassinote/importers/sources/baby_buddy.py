@@ -32,18 +32,19 @@ MEASUREMENT_TIME = time(12)
 
 def parse_feeding(row: Row) -> SourceEntry:
     start = row.get_timestamp("start")
-    minutes = get_elapsed_minutes(start, row.get_optional_timestamp("end"))
     method, notes = row.get_keyword("method"), _get_notes(row)
     if row.get_keyword("type") == "solid food":
         # An amount of solid food can be a weight, so it is not converted to millilitres.
-        return build_feed(start, "solids", minutes, join_lines(_describe_amount(row), notes))
-    volumes = parse_volumes(row.get_text("amount"))
-    if method in FEED_KINDS_BY_METHOD:
-        entry = build_feed(start, FEED_KINDS_BY_METHOD[method], minutes, notes)
-        entry.volumes = volumes
-        return entry
-    text = notes if method == "bottle" else join_lines(row.get_text("method"), notes)
-    return build_bottle(start, volumes, row.get_text("type"), minutes, text)
+        entry = build_feed(start, "solids", 0, join_lines(_describe_amount(row), notes))
+    elif method in FEED_KINDS_BY_METHOD:
+        entry = build_feed(start, FEED_KINDS_BY_METHOD[method], 0, notes)
+        entry.volumes = parse_volumes(row.get_text("amount"))
+    else:
+        text = notes if method == "bottle" else join_lines(row.get_text("method"), notes)
+        volumes = parse_volumes(row.get_text("amount"))
+        entry = build_bottle(start, volumes, row.get_text("type"), 0, text)
+    entry.end = row.get_optional_timestamp("end")
+    return entry
 
 
 def parse_sleep(row: Row) -> SourceEntry:

@@ -2,7 +2,7 @@
 
 import re
 
-from bassinote.importers.quantities import NUMBER, normalize_number, parse_duration, parse_volumes
+from bassinote.importers.quantities import NUMBER, normalize_number, parse_minutes, parse_volumes
 from bassinote.importers.row import Row
 from bassinote.importers.source import (
     Source,
@@ -30,7 +30,7 @@ DOSE_OF_MEDICINE = re.compile(rf" (?P<dose>{NUMBER} ?\w{{1,12}}) of (?P<name>.+)
 def parse_row(row: Row) -> list[SourceEntry]:
     start = row.get_timestamp(next(filter(row.get_text, START_COLUMNS), START_COLUMNS[0]))
     # A paused timer makes the duration shorter than the time from start to end.
-    minutes = parse_duration(row.get_text("Duration (min)"))
+    minutes = parse_minutes(row.get_text("Duration (min)"), "min")
     sentence = normalize_spacing(row.get_text("Text"))
     extra_data = row.get_text("Extra data")
     notes = row.get_text("Notes")

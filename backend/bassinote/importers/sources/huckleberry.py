@@ -32,21 +32,19 @@ def parse_row(row: Row) -> list[SourceEntry]:
     notes = row.get_text("Notes")
     details = [row.get_text(column) for column in DETAIL_COLUMNS]
     start_condition, start_location, end_condition = details
-    # The Duration column is often a minute short.
-    minutes = get_elapsed_minutes(start, end)
 
     match row.get_keyword("Type"), row.get_keyword("Start Location"):
         case "sleep", _:
             text = join_lines(join_values(*details), notes)
             stated_minutes = _parse_minutes(row.get_text("Duration"))
-            entry = SourceEntry("sleep", start, text=text, end=end, stated_minutes=stated_minutes)
+            entry = SourceEntry("sleep", start, text=text, stated_minutes=stated_minutes)
         case "feed", "bottle":
             volumes = parse_volumes(end_condition)
-            entry = build_bottle(start, volumes, start_condition, minutes, notes)
+            entry = build_bottle(start, volumes, start_condition, 0, notes)
         case "feed", "breast":
-            entry = _parse_breastfeed(start, f"{start_condition} {end_condition}", minutes, notes)
+            entry = _parse_breastfeed(start, f"{start_condition} {end_condition}", notes)
         case "solids", _:
-            entry = build_feed(start, "solids", minutes, join_lines(join_values(*details), notes))
+            entry = build_feed(start, "solids", 0, join_lines(join_values(*details), notes))
         case "diaper", _:
             has_sizes = ":" in end_condition
             colour = row.get_text("Duration")
@@ -57,19 +55,23 @@ def parse_row(row: Row) -> list[SourceEntry]:
             text = join_lines(end_condition, notes)
             entry = build_medicine(start, start_location, start_condition, text)
         case _:
-            duration = describe_minutes(minutes or _parse_minutes(row.get_text("Duration")))
+            minutes = get_elapsed_minutes(start, end) or _parse_minutes(row.get_text("Duration"))
+            duration = describe_minutes(minutes)
             description = describe_activity(row.get_text("Type"), *details, duration)
             entry = build_note(start, description, notes)
+    # The Duration column is often a minute short, so a length comes from Start and End.
+    if entry.type in ("sleep", "feed"):
+        entry.end = end
     return [entry]
 
 
-def _parse_breastfeed(start: datetime, sides: str, total_minutes: int, notes: str) -> SourceEntry:
+def _parse_breastfeed(start: datetime, sides: str, notes: str) -> SourceEntry:
     minutes_by_side = {
         side.upper(): int(hours) * 60 + int(minutes)
         for hours, minutes, side in SIDE_DURATION.findall(sides)
     }
     left_minutes, right_minutes = minutes_by_side.get("L", 0), minutes_by_side.get("R", 0)
-    return build_breastfeed(start, left_minutes, right_minutes, total_minutes, notes)
+    return build_breastfeed(start, left_minutes, right_minutes, 0, notes)
 
 
 def _parse_minutes(duration: str) -> int:

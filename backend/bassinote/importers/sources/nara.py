@@ -4,7 +4,7 @@ import re
 from datetime import UTC, datetime, timedelta
 
 from bassinote.importers.errors import RowSkippedError, SkipReason
-from bassinote.importers.quantities import normalize_number, parse_duration, parse_volumes
+from bassinote.importers.quantities import normalize_number, parse_minutes, parse_volumes
 from bassinote.importers.row import Row
 from bassinote.importers.source import (
     Source,
@@ -27,6 +27,7 @@ START_COLUMN = "Start Date/time"
 SLEEP_END_COLUMN = "[Sleep] End Date/time"
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 EPOCH_MILLISECONDS = re.compile(r"\d{12,13}")
+ROUNDED_EPOCH_SUFFIX = "0000000"
 MEDICINE_WITH_DOSE = re.compile(r"(?P<name>.+), (?P<amount>[\d.,]+) \((?P<unit>[^()]+)\)")
 UNIT_SPELLINGS = {"floz": "oz", "c": "°C", "f": "°F"}
 
@@ -67,9 +68,11 @@ def parse_row(row: Row) -> list[SourceEntry]:
 
 def _get_instant(row: Row, column: str) -> datetime | None:
     epoch = row.get_text(f"{column} (Epoch)")
-    if EPOCH_MILLISECONDS.fullmatch(epoch):
+    # A spreadsheet rounds an epoch to "1.71151E+12", and may then save that as 1711510000000.
+    # The local time and its zone are still exact.
+    is_rounded = epoch.endswith(ROUNDED_EPOCH_SUFFIX) and row.get_text(column)
+    if EPOCH_MILLISECONDS.fullmatch(epoch) and not is_rounded:
         return UNIX_EPOCH + timedelta(milliseconds=int(epoch))
-    # A spreadsheet rounds an epoch to "1.71151E+12", which leaves the local time and its zone.
     timestamp = row.get_optional_timestamp(column)
     if timestamp is None or timestamp.tzinfo is not None:
         return timestamp
@@ -77,8 +80,8 @@ def _get_instant(row: Row, column: str) -> datetime | None:
 
 
 def _parse_breastfeed(row: Row, prefix: str, start: datetime, note: str) -> SourceEntry:
-    left_minutes = parse_duration(row.get_text(f"{prefix} Left Duration (Seconds)")) / 60
-    right_minutes = parse_duration(row.get_text(f"{prefix} Right Duration (Seconds)")) / 60
+    left_minutes = parse_minutes(row.get_text(f"{prefix} Left Duration (Seconds)"), "s")
+    right_minutes = parse_minutes(row.get_text(f"{prefix} Right Duration (Seconds)"), "s")
     if left_minutes or right_minutes:
         return build_breastfeed(start, left_minutes, right_minutes, 0, note)
     sides = row.get_keyword(f"{prefix} Begin Side") + row.get_keyword(f"{prefix} End Side")
@@ -119,7 +122,7 @@ def _describe_fields(row: Row, excluded_field: str = "") -> list[str]:
             continue
         value = row.get_text(column)
         if field == "duration (seconds)":
-            descriptions.append(describe_minutes(parse_duration(value) / 60))
+            descriptions.append(describe_minutes(parse_minutes(value, "s")))
         elif unit := row.get_text(f"{column} unit"):
             descriptions.append(f"{field} {_describe_quantity(value, unit)}")
         else:
