@@ -20,7 +20,8 @@ import { TimeFields } from './TimeFields';
 
 /**
  * The form of a new or saved `entry`. With `isEndOnly`, it has just a sleep's end. With
- * `isDeleted`, it keeps what was typed and can't be saved. `onSave` receives `data`, `timeChoice` and `endedAt`.
+ * `isDeleted`, it keeps what was typed and can't be saved. `onSave` receives `data`, `timeChoice`
+ * and `endedAt`.
  */
 export function EntryFormSheet({
   child,

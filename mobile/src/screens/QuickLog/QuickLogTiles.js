@@ -77,6 +77,7 @@ export function QuickLogTiles({ subjects, timeChoice }) {
   const feedKinds = [...new Set(createDrafts('feed').map(({ data }) => data.kind))];
   const feedDetail =
     feedKinds.length === 1 ? t(`entry.feedKind.${feedKinds[0]}`) : t('log.tile.lastKinds');
+  const diaperTile = renderDefaultTile('diaper', t('entry.diaperShort.wet'));
   const startDetail = isSingle
     ? t('log.tile.start')
     : t('log.tile.startSeveral', { count: awakeSubjects.length });
@@ -94,10 +95,12 @@ export function QuickLogTiles({ subjects, timeChoice }) {
         {isSingle &&
           renderTile('note', t('log.tile.write'), () => openNewEntry(childId, 'note', timeChoice))}
         {renderDefaultTile('feed', feedDetail)}
+        {/* Several children can need both sleep tiles, which then share the last row. */}
+        {!isSingle && diaperTile}
         {awakeSubjects.length > 0 &&
           renderTile('sleep', startDetail, () => startSleep(awakeSubjects))}
         {sleeps.length > 0 && renderTile('sleep', getEndDetail(), endSleep)}
-        {renderDefaultTile('diaper', t('entry.diaperShort.wet'))}
+        {isSingle && diaperTile}
       </View>
       {isSingle && (
         <View style={styles.links}>
