@@ -1,6 +1,6 @@
 import { sendWrite } from '../api/writes';
 import { listChildSyncs } from '../storage/childSync';
-import { narrowRejectedShifts } from '../storage/narrowShifts';
+import { narrowRejectedShifts, rejectUndeliveredNotes } from '../storage/lostChildren';
 import { RETRY_MARK_ATTEMPTS } from '../storage/overlay';
 import {
   countFailedAttempt,
@@ -55,6 +55,7 @@ export function createQueue({ api, clock, database, notifyChange }, puller) {
       for (const record of listName ? records : []) {
         await saveServerRecords(connection, record.childId, { [listName]: [record] });
       }
+      if (await rejectUndeliveredNotes(connection, write, records)) return;
       await deleteWrite(connection, write.id);
     });
   }

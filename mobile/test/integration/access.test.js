@@ -68,6 +68,23 @@ test("an erased child leaves a closed app at its next start, and the user's unse
   ]);
 });
 
+test("a queued handoff note about an erased child stays unsent, and the other child's arrives", async () => {
+  const { world, rosa, dana, milaId } = fixture;
+  dana.setOnline(false);
+  const notes = { [milaId]: 'Bottle in fridge', [world.adaId]: 'Lost a sock' };
+  await dana.app.handOff(await dana.app.startShift(world.childIds), notes);
+  await world.requestAsOwner('delete', `/children/${world.adaId}`);
+
+  dana.setOnline(true);
+  await world.waitForSync();
+
+  const { handoffs } = await rosa.app.runQuery(readUnacknowledgedNotes, milaId);
+  expect(handoffs).toMatchObject([{ note: 'Bottle in fridge' }]);
+  const [unsentWrite] = await dana.app.listUnsentWrites();
+  expect(unsentWrite.syncStatus).toBe('rejected');
+  expect(unsentWrite.notesByChildId).toEqual({ [world.adaId]: 'Lost a sock' });
+});
+
 test('an entry queued before its child was archived is accepted', async () => {
   const { world, dana, logEntry, listServerEntries } = fixture;
   dana.setOnline(false);

@@ -1,5 +1,5 @@
 import { isCaregiver } from '../domain/permissions';
-import { listWrites, replacePayload, requeueRejectedWrites } from './pendingWrites';
+import { listWrites, rejectWrite, replacePayload, requeueRejectedWrites } from './pendingWrites';
 import { readStateValue } from './stateValues';
 
 /**
@@ -25,4 +25,27 @@ export async function narrowRejectedShifts(connection) {
     narrowedShiftIds.add(recordId);
   }
   return (await listWrites(connection)).filter((write) => narrowedShiftIds.has(write.sequenceId));
+}
+
+/**
+ * The server accepts a handoff without the children that the user has lost. This keeps the notes
+ * about those children as a rejected write, for the user to copy or discard.
+ *
+ * @param {object[]} handoffs The server's reply to `write`.
+ * @returns {Promise<boolean>} Whether `write` has such notes.
+ */
+export async function rejectUndeliveredNotes(connection, write, handoffs) {
+  if (write.operation !== 'createHandoff') return false;
+  const notes = Object.entries(write.payload.notesByChildId).filter(([childId]) =>
+    handoffs.every((handoff) => handoff.childId !== childId),
+  );
+  if (notes.length === 0) return false;
+
+  await replacePayload(connection, write.id, {
+    ...write.payload,
+    notesByChildId: Object.fromEntries(notes),
+    local: { ...write.payload.local, childIds: notes.map(([childId]) => childId) },
+  });
+  await rejectWrite(connection, write, 'no_access');
+  return true;
 }
