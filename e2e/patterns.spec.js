@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createDiary, getBars, getChart, logDay, openPatterns } from './support/patterns';
+import { logWithTile, openTodayTab } from './support/today';
 
 const GATE_MESSAGE = 'Patterns appear after a couple of days of logging.';
 const DAYS_WITH_GAP = [
@@ -57,6 +58,22 @@ test('a tap on a bar gives its value and opens that day', async ({ backend, open
   await page.getByRole('button', { name: /^200 ml Open / }).click();
 
   await expect(page.getByRole('button', { name: /Bottle · 200 ml/ })).toBeVisible();
+});
+
+test('an entry logged on another tab is in the charts on return', async ({
+  backend,
+  openDevice,
+}) => {
+  const { owner } = await createDiary(backend, DAYS_WITH_GAP);
+  const { page } = await openDevice(owner);
+  await openPatterns(page);
+  await expect(getBars(page, 'Diapers').last()).toHaveAccessibleName(/: 1 diaper/);
+
+  await openTodayTab(page);
+  await logWithTile(page, 'Diaper');
+  await openPatterns(page);
+
+  await expect(getBars(page, 'Diapers').last()).toHaveAccessibleName(/: 2 diapers/);
 });
 
 test('30 days reach a day that 7 days leave out', async ({ backend, openDevice }) => {

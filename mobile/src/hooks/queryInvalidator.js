@@ -2,7 +2,8 @@ const THROTTLE_MS = 100;
 
 /**
  * Turns the sync engine's changes into invalidations. The first change of a key applies at once;
- * a burst, such as a draining queue, applies at most once in THROTTLE_MS.
+ * a burst, such as a draining queue, applies at most once in THROTTLE_MS. The database runs reads
+ * in the order of their invalidation, so a timeline, where the user looks for a new row, is first.
  *
  * @param {import('@tanstack/react-query').QueryClient} queryClient
  */
@@ -11,7 +12,7 @@ export function createQueryInvalidator(queryClient) {
 
   async function invalidate(queryKey) {
     // An invalidation does not restart a first read, which may have begun before the change.
-    await queryClient.cancelQueries({ queryKey });
+    if (queryClient.isFetching({ queryKey })) await queryClient.cancelQueries({ queryKey });
     await queryClient.invalidateQueries({ queryKey });
   }
 
@@ -36,6 +37,7 @@ export function createQueryInvalidator(queryClient) {
   return {
     /** @type {import('../sync/changes').NotifyChange} */
     notifyChange(topic, childId) {
+      if (topic === 'records') invalidateThrottled(['recordRange', childId]);
       invalidateThrottled(childId ? [topic, childId] : [topic]);
       // The query of a single entry does not know its child.
       if (topic === 'records') invalidateThrottled(['entry']);

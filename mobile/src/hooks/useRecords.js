@@ -25,9 +25,12 @@ function useChildQuery(childId, name, read, options) {
 }
 
 /** `{entries, handoffs, homeNotes}` of a range, newest first, with the sleeps that reach into it. */
-export function useRecords(childId, { start, end }) {
-  return useChildQuery(childId, { start, end }, (connection, scope) =>
-    readRecords(connection, scope, { start, end }),
+export function useRecords(childId, { start, end }, queryOptions) {
+  const { userId } = useDiary();
+  return useLocalQuery(
+    ['recordRange', childId, { start, end }],
+    (connection) => readRecords(connection, { userId, childId }, { start, end }),
+    { enabled: Boolean(childId), ...queryOptions },
   );
 }
 

@@ -7,15 +7,14 @@
  */
 
 /**
- * Announces everything that `writes` are laid over.
+ * Announces everything that `writes` are laid over, most visible first.
  *
  * @param {NotifyChange} notifyChange
  */
 export function notifyWritesChanged(notifyChange, writes) {
   if (writes.length === 0) return;
-  notifyChange('writes');
-  if (writes.some((write) => !write.childId)) notifyChange('circles');
-
   const childIds = writes.flatMap((write) => write.childId ?? write.payload?.local?.childIds ?? []);
   for (const childId of new Set(childIds)) notifyChange('records', childId);
+  if (writes.some((write) => !write.childId)) notifyChange('circles');
+  notifyChange('writes');
 }

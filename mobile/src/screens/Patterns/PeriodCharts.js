@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,9 @@ export function PeriodCharts({ childId, period }) {
   const openChild = useOpenChild();
   const now = useNow(millisecondsInMinute);
   // One query serves both lengths, so that switching between them keeps the scroll position.
-  const records = useRecords(childId, getRecentDaysRange(Math.max(...DAY_COUNTS), period.lastDay));
+  const range = getRecentDaysRange(Math.max(...DAY_COUNTS), period.lastDay);
+  // A tab stays mounted, and would read and draw a month again for every entry logged elsewhere.
+  const records = useRecords(childId, range, { subscribed: useIsFocused() });
 
   if (records.isError) return <ErrorState error={records.error} onRetry={records.refetch} />;
   if (records.isPending) return <LoadingState />;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,7 +40,7 @@ function LastTime({ type, time, now, isLoaded }) {
 }
 
 /** "Right now". Until `isLoaded`, a missing value is unknown and not "Not yet". */
-export function StatusCard({ child, isLoaded }) {
+export const StatusCard = memo(function StatusCard({ child, isLoaded }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
@@ -59,7 +60,7 @@ export function StatusCard({ child, isLoaded }) {
       <ShiftLine child={child} now={now} />
     </View>
   );
-}
+});
 
 const useStyles = createUseStyles(({ colors, radii, spacing }) => ({
   card: {
