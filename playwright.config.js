@@ -24,5 +24,6 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmarks', testMatch: '*.bench.js', timeout: 300_000, workers: 1 },
   ],
 });
