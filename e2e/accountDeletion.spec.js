@@ -31,7 +31,7 @@ test('acceptance 11: a deleted helper is signed out, and is "Former caregiver" e
 
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
-  await expect(page.getByText("You've been signed out")).toBeHidden();
+  await expect(page.getByText('You’ve been signed out')).toBeHidden();
   await expect(getRows(ownerDevice.page, 'Wet diaper')).toContainText('Former caregiver');
   await expect(circle.helper.api.get('/me')).rejects.toMatchObject({ status: 401 });
 });
@@ -65,7 +65,7 @@ test('the last owner can export the diary and delete the circle', async ({
   const device = await openDeletion(openDevice, circle.owner);
   const { page } = device;
 
-  await page.getByRole('button', { name: "Export Mila's diary" }).click();
+  await page.getByRole('button', { name: 'Export Mila’s diary' }).click();
   await expect.poll(device.getShares).toMatchObject([{ kind: 'file', mimeType: 'text/csv' }]);
   await page.getByRole('radio', { name: 'Delete this circle' }).click();
   await confirmDeletion(page);

@@ -48,7 +48,7 @@ test('the preview shows counts, dates and skipped rows, and adds nothing', async
   await expect(page.getByRole('heading', { name: '2 new entries' })).toBeVisible();
   await expect(page.getByText('May 14, 2024 to May 20, 2024')).toBeVisible();
   await expect(page.getByText('Line 3')).toBeVisible();
-  await expect(page.getByText("“soon” isn't a date and time we can read.")).toBeVisible();
+  await expect(page.getByText('“soon” isn’t a date and time we can read.')).toBeVisible();
   expect(await listLiveEntries(owner, child)).toEqual([]);
 });
 
@@ -148,8 +148,8 @@ test('the same file again has nothing new', async ({ backend, openDevice }) => {
 });
 
 const REFUSED_FILES = [
-  ['an unknown format', buildFile('list.csv', ['item,price']), /doesn't look like a CSV export/],
-  ['another encoding', { ...BOTTLE_FILE, buffer: Buffer.from('é', 'latin1') }, /isn't UTF-8 text/],
+  ['an unknown format', buildFile('list.csv', ['item,price']), /doesn’t look like a CSV export/],
+  ['another encoding', { ...BOTTLE_FILE, buffer: Buffer.from('é', 'latin1') }, /isn’t UTF-8 text/],
   ['an unclosed quote', buildHuckleberryFile([`${BOTTLE_ROW}"`]), /row on line 2 has a quotation/],
   ['too many bytes', { ...BOTTLE_FILE, buffer: Buffer.alloc(21 * 2 ** 20) }, /larger than 20 MB/],
 ];
@@ -190,7 +190,7 @@ test('a retry after a lost reply adds nothing twice', async ({ backend, openDevi
 
   await getImportButton(page).click();
 
-  await expect(page.getByRole('heading', { name: "It's all here" })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'It’s all here' })).toBeVisible();
   expect(await listLiveEntries(owner, child)).toHaveLength(1);
 });
 

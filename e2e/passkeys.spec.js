@@ -79,7 +79,7 @@ test('a removed passkey no longer signs in', async ({ backend, openDevice }) => 
 
   await page.getByRole('button', { name: 'Use a passkey' }).click();
 
-  await expect(page.getByRole('alert')).toHaveText(/That passkey didn't work/);
+  await expect(page.getByRole('alert')).toHaveText(/That passkey didn’t work/);
 });
 
 test('a device without passkeys is offered none', async ({ backend, openDevice }) => {

@@ -99,7 +99,7 @@ test('a device signed out from another one is told that nothing is lost', async 
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(
-    tablet.page.getByText(/You've been signed out.*is kept on this phone/),
+    tablet.page.getByText(/You’ve been signed out.*is kept on this phone/),
   ).toBeVisible();
 });
 
@@ -113,7 +113,7 @@ test('a device signed out from another one has no diary left', async ({
 
   await diary.owner.api.post('/auth/sign-out');
 
-  await expect(device.page.getByText("You've been signed out")).toBeVisible();
+  await expect(device.page.getByText('You’ve been signed out')).toBeVisible();
   await device.failRequests('GET', '/circles', { status: 503, code: 'unavailable' });
   await signInWithCode(device.page, backend, { email: diary.owner.user.email });
   await expect(device.page.getByRole('button', { name: 'Try again' })).toBeVisible();
@@ -139,7 +139,7 @@ test('signing out with an unsent entry asks first, and sends it at the next sign
   await logDiaperOffline(device);
 
   await tapSettingsRow(page, 'Sign out');
-  await expect(page.getByRole('dialog')).toContainText("1 change hasn't reached the others yet");
+  await expect(page.getByRole('dialog')).toContainText('1 change hasn’t reached the others yet');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
   await device.goOnline();

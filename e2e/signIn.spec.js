@@ -37,7 +37,7 @@ test('an address that the server refuses gets its error at the field', async ({ 
   await page.getByRole('textbox', { name: 'E-mail' }).fill('rosa..lee@example.com');
   await page.getByRole('button', { name: 'Send me a code' }).click();
 
-  await expect(page.getByRole('alert')).toHaveText(/That doesn't look like an e-mail address/);
+  await expect(page.getByRole('alert')).toHaveText(/That doesn’t look like an e-mail address/);
 });
 
 test('a wrong code is refused and cleared, and the right one then works', async ({

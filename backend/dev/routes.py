@@ -58,7 +58,11 @@ def create_dev_router(mail_sender: RecordingMailSender) -> APIRouter:
         message = mail_sender.find_latest_message(email and email.strip().lower())
         if message is None:
             raise HTTPException(404)
-        return {"email": str(message["To"]), "code": extract_code(message)}
+        return {
+            "email": str(message["To"]),
+            "subject": str(message["Subject"]),
+            "code": extract_code(message),
+        }
 
     @router.post("/sessions", status_code=201)
     async def create_session(body: SessionRequest, runtime: RuntimeDependency) -> SignInResult:

@@ -66,7 +66,7 @@ test('expired session', async ({ backend, openDevice }) => {
   const owner = await createOwner(backend);
   await owner.api.post('/auth/sign-out');
   const device = await openDevice(owner);
-  await expect(device.page.getByText("You've been signed out")).toBeVisible();
+  await expect(device.page.getByText('You’ve been signed out')).toBeVisible();
   await device.capture('sign-in/expired');
 });
 

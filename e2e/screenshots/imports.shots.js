@@ -90,6 +90,6 @@ test('refused', async ({ backend, openDevice }) => {
     device,
     buildFile('Shopping list for the week of the trip (final).csv', ['tea']),
   );
-  await expect(page.getByText("We can't import this file")).toBeVisible();
+  await expect(page.getByText('We can’t import this file')).toBeVisible();
   await device.capture('imports/refused', { narrow: true });
 });

@@ -117,7 +117,7 @@ test('members states', async ({ backend, openDevice }) => {
   await release();
   await device.page.reload();
   await openMembers(page);
-  await waitForHeading(page, "That didn't load");
+  await waitForHeading(page, 'That didn’t load');
   await capture('people/members-error');
   await restore();
   await getButton(page, 'Try again').click();

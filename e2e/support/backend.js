@@ -8,6 +8,9 @@ export function createBackend(serverUrl, timeZone) {
   const attachApi = (session) => ({ ...session, api: createApiClient(serverUrl, session.token) });
   const createEmail = () => `user-${randomUUID().slice(0, 8)}@example.com`;
 
+  /** Resolves to the `subject` and `code` of the latest e-mail to `email`. */
+  const getMail = (email) => api.get(`/dev/mail?${new URLSearchParams({ email })}`);
+
   return {
     api,
     createEmail,
@@ -61,8 +64,8 @@ export function createBackend(serverUrl, timeZone) {
 
     createHistory: (child, days) => api.post('/dev/history', { childId: child.id, days, timeZone }),
 
-    async getMailCode(email) {
-      return (await api.get(`/dev/mail?${new URLSearchParams({ email })}`)).code;
-    },
+    getMail,
+
+    getMailCode: async (email) => (await getMail(email)).code,
   };
 }

@@ -1,16 +1,12 @@
 import { createInstance } from 'i18next';
 
-import common from '../src/i18n/en/common.json';
-import entry from '../src/i18n/en/entry.json';
-import format from '../src/i18n/en/format.json';
-import patterns from '../src/i18n/en/patterns.json';
-import report from '../src/i18n/en/report.json';
 import { createFormat } from '../src/i18n/format';
+import en from '../src/i18n/locales/en.json';
 
 const i18n = createInstance();
 i18n.init({
   lng: 'en',
-  resources: { en: { translation: { common, entry, format, patterns, report } } },
+  resources: { en: { translation: en } },
   interpolation: { escapeValue: false },
 });
 

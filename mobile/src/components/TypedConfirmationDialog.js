@@ -6,8 +6,6 @@ import { Dialog } from './Dialog';
 import { ErrorNotice } from './ErrorNotice';
 import { TextField } from './TextField';
 
-const CONFIRMATION_WORD = 'DELETE';
-
 /** Confirms an action that can't be undone, by having the user type a word. */
 export function TypedConfirmationDialog({
   title,
@@ -20,6 +18,7 @@ export function TypedConfirmationDialog({
 }) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
+  const confirmationWord = t('common.confirmationWord');
   return (
     <Dialog
       icon="trash-outline"
@@ -29,7 +28,7 @@ export function TypedConfirmationDialog({
       onClose={() => !isPending && onClose()}
     >
       <TextField
-        label={t('common.typeToConfirm', { word: CONFIRMATION_WORD })}
+        label={t('common.typeToConfirm', { word: confirmationWord })}
         value={typedText}
         onChangeText={setTypedText}
         autoCapitalize="characters"
@@ -40,7 +39,7 @@ export function TypedConfirmationDialog({
       <Button
         variant="danger"
         label={confirmLabel}
-        disabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
+        disabled={typedText.normalize('NFC').trim().toUpperCase() !== confirmationWord}
         isLoading={isPending}
         onPress={onConfirm}
       />

@@ -5,6 +5,9 @@ import { describeEntry } from './describeEntry';
 import { createDateFormat } from './formatDates';
 import { createDurationFormat } from './formatDurations';
 
+// Spanish writes "e" for "y" before the sound i: "huevo e ibuprofeno", but "agua y hielo".
+const INITIAL_I_PATTERN = /^h?[ií](?![aeou])/i;
+
 function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
@@ -36,10 +39,9 @@ export function createFormat(settings) {
   /** Hermes has no Intl.ListFormat. */
   function formatList(items) {
     if (items.length < 2) return items[0] ?? '';
-    return t('format.list', {
-      items: items.slice(0, -1).join(', '),
-      last: items[items.length - 1],
-    });
+    const last = items[items.length - 1];
+    const key = INITIAL_I_PATTERN.test(last) ? 'format.listBeforeI' : 'format.list';
+    return t(key, { items: items.slice(0, -1).join(', '), last });
   }
 
   function formatTotals({ feedCount, diaperCount, sleepCount, sleepMs }) {

@@ -48,7 +48,7 @@ describe('allergies', () => {
 
 describe('name', () => {
   test('spaces alone are refused', () => {
-    expect(getErrors({ name: '  ' })).toEqual({ name: "Enter the child's name." });
+    expect(getErrors({ name: '  ' })).toEqual({ name: 'Enter the child’s name.' });
   });
 
   test('the limit counts code points', () => {
@@ -84,7 +84,7 @@ describe('medicines and contacts', () => {
 
   test('a dose needs its medicine', () => {
     expect(getErrors({ medications: [{ name: '', defaultDose: '2.5 ml' }] })).toEqual({
-      'medications.0.name': "Enter the medicine's name.",
+      'medications.0.name': 'Enter the medicine’s name.',
     });
   });
 

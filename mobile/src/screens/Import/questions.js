@@ -17,7 +17,7 @@ export function listQuestions({ childNames, needsUnit, ambiguousDate }) {
 }
 
 export function getAnswerLabel(t, name, value) {
-  return name === 'sourceChildName' ? value : t(`imports.${name}.${value}`);
+  return name === 'sourceChildName' ? value : t(`imports.choices.${name}.${value}`);
 }
 
 /** Reads a date such as "04/05/26" in `dateOrder`, as the server does. */

@@ -1,5 +1,5 @@
 import openApi from '../../../../backend/openapi.json';
-import catalogue from '../../i18n/en/imports.json';
+import catalogue from '../../i18n/locales/en.json';
 import { listQuestions, parseAmbiguousDate } from './questions';
 
 test('only the open questions are listed', () => {
@@ -18,5 +18,5 @@ test.each([
 test('every reason for which the server skips a row has words', () => {
   const reasons = openApi.components.schemas.SkipReason.enum;
 
-  expect(Object.keys(catalogue.skipped.reason).sort()).toEqual([...reasons].sort());
+  expect(Object.keys(catalogue.imports.skipped.reason).sort()).toEqual([...reasons].sort());
 });

@@ -58,14 +58,14 @@ export function ReportDates({ dates, onChange }) {
         {['firstDay', 'lastDay'].map((field) => (
           <Row
             key={field}
-            title={t(`report.${field}`)}
+            title={t(`report.dateField.${field}`)}
             trailing={
               <DateTimePicker
                 mode="date"
                 value={new Date(dates[field])}
                 label={format.formatDate(dates[field])}
                 maximumDate={new Date(today.end - 1)}
-                accessibilityLabel={t(`report.${field}`)}
+                accessibilityLabel={t(`report.dateField.${field}`)}
                 onChange={(date) => applyDate(field, date)}
               />
             }

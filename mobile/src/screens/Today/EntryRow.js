@@ -32,6 +32,10 @@ export const EntryRow = memo(function EntryRow({ child, record: entry, isFromEar
   const time = format.formatTime(entry.occurredAt);
   const actions = { edit: () => openEntryDetail(entry), delete: () => requestDeletion(entry) };
 
+  const accessibilityActions = [
+    { name: 'edit', label: t('common.edit') },
+    { name: 'delete', label: t('common.delete') },
+  ];
   const card = (
     <TimelineCard
       title={title}
@@ -46,9 +50,7 @@ export const EntryRow = memo(function EntryRow({ child, record: entry, isFromEar
       timeText={isFromEarlierDay ? `${format.formatWeekday(entry.occurredAt)} ${time}` : time}
       syncStatus={entry.syncStatus}
       onPress={actions.edit}
-      accessibilityActions={
-        canEdit ? Object.keys(actions).map((name) => ({ name, label: t(`common.${name}`) })) : []
-      }
+      accessibilityActions={canEdit ? accessibilityActions : []}
       onAccessibilityAction={(event) => actions[event.nativeEvent.actionName]?.()}
     />
   );
