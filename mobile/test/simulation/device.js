@@ -47,6 +47,7 @@ export class Device {
   /** Starts the app. Without a session, the user signs in first, which needs the server. */
   async startApp() {
     const world = this.#world;
+    await this.clearEndedSession();
     this.token ??= await world.createSession(this.account);
     const clock = createClock(() => world.timers.getTime() + this.clockErrorMs);
     const session = { baseUrl: world.server.url, token: this.token };
@@ -110,9 +111,11 @@ export class Device {
     if (!isOnline) this.app?.socket.drop();
   }
 
-  /** Runs the cleanup that follows a refused session. Without it, the app was killed first. */
-  clearEndedSession() {
-    return clearUserData(this.#databases, this.account.userId, this.#sessionEnd);
+  /** Runs the app's cleanup after a refused session, if one is due. */
+  async clearEndedSession() {
+    if (!this.#sessionEnd) return;
+    await clearUserData(this.#databases, this.account.userId, this.#sessionEnd);
+    this.#sessionEnd = null;
   }
 
   async dispose() {

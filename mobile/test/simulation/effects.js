@@ -71,8 +71,10 @@ export function checkActionEffect(item, finalState) {
 
   if (item.isBeforeRestore) {
     // Only the author's phone brings an entry back, and only if it has kept the child's rows.
-    const isRevoked = ledger.revokedUserIds.has(item.device.account.userId);
-    if (record || item.action !== 'create' || isRevoked) return undefined;
+    const { device } = item;
+    const hasLostRows =
+      ledger.revokedUserIds.has(device.account.userId) || ledger.signedOutDevices.has(device);
+    if (record || item.action !== 'create' || hasLostRows) return undefined;
   }
   if (record) {
     return (

@@ -90,9 +90,10 @@ export const DEVICE_FAULTS = {
     return true;
   },
 
-  async expiredSession({ token }, world) {
-    if (!token || !world.server.isRunning) return false;
-    return world.request(token, 'post', '/auth/sign-out').then(
+  async expiredSession(device, world, ledger) {
+    if (!device.token || !world.server.isRunning) return false;
+    ledger.signedOutDevices.add(device);
+    return world.request(device.token, 'post', '/auth/sign-out').then(
       () => true,
       (error) => (error.status === 401 ? false : Promise.reject(error)),
     );

@@ -16,6 +16,7 @@ export class Ledger {
   /** @type {LedgerItem[]} In the order they happened. */
   items = [];
   revokedUserIds = new Set();
+  signedOutDevices = new Set();
   hasBackup = false;
   faultCounts = {};
   rejectedWriteCount = 0;
