@@ -20,7 +20,7 @@ import { createSerialTask } from './serialTask';
  * @property {(error: Error) => void} onUnexpectedError For failures other than a request's.
  */
 
-export const POLL_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 export const REVISION_CHECK_INTERVAL_MS = 60_000;
 
 /** Events that only prompt a request. Its reply decides what has changed. */

@@ -1,7 +1,7 @@
 import { notifyWritesChanged } from './changes';
 
 /** The phone could not store what the user did, most likely because its disk is full. */
-export class LocalWriteError extends Error {
+class LocalWriteError extends Error {
   constructor(cause) {
     super(`The local transaction failed: ${cause.message}`, { cause });
     this.name = 'LocalWriteError';

@@ -12,7 +12,7 @@ const PYTHON_PATH = path.join(BACKEND_DIRECTORY, '.venv', 'bin', 'python');
 const TEST_TIMEOUT_MS = 180_000;
 
 /** Starts the real server on a temporary database. See `backend/tests/support/controlled_server.py`. */
-export async function startControlledServer() {
+async function startControlledServer() {
   const directory = await mkdtemp(path.join(tmpdir(), 'bassinote-sync-'));
   const supervisor = spawn(PYTHON_PATH, ['-m', 'tests.support.controlled_server', directory], {
     cwd: BACKEND_DIRECTORY,
