@@ -1,3 +1,4 @@
+import { sortByName } from '../domain/names';
 import { useShortName } from '../hooks/useShortName';
 import { ChildAvatar } from './ChildAvatar';
 import { ChoiceRow } from './ChoiceRow';
@@ -15,7 +16,7 @@ export function ChildChecklist({ options, selectedIds, onChange, getSubtitle, ch
   return (
     <RowGroup>
       {children}
-      {options.map((child) => (
+      {sortByName(options).map((child) => (
         <ChoiceRow
           key={child.id}
           role="checkbox"

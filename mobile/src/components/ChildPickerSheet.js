@@ -1,3 +1,4 @@
+import { sortByName } from '../domain/names';
 import { useShortName } from '../hooks/useShortName';
 import { ActionSheet } from './ActionSheet';
 import { ChildAvatar } from './ChildAvatar';
@@ -6,7 +7,7 @@ import { Icon } from './Icon';
 /** Asks for one child of `options`. */
 export function ChildPickerSheet({ title, options, selectedChildId, onSelect, onClose }) {
   const getShortName = useShortName();
-  const actions = options.map((child) => ({
+  const actions = sortByName(options).map((child) => ({
     key: child.id,
     title: getShortName(child),
     leading: <ChildAvatar child={child} size="sm" />,

@@ -23,3 +23,8 @@ export function getShortName(child, children) {
   );
   return isAmbiguous ? child.name : firstName;
 }
+
+/** Returns `children` in the order in which every list shows them. */
+export function sortByName(children) {
+  return [...children].sort((first, second) => first.name.localeCompare(second.name));
+}

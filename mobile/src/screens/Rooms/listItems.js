@@ -1,3 +1,4 @@
+import { sortByName } from '../../domain/names';
 import { isOwner } from '../../domain/permissions';
 import { getCircleRooms } from '../../domain/rooms';
 
@@ -5,10 +6,6 @@ import { getCircleRooms } from '../../domain/rooms';
  * The children of one room; `room` is null for "No room".
  * @typedef {{ key: string, circle: object, room: object | null, children: object[] }} Group
  */
-
-function compareNames(first, second) {
-  return first.name.localeCompare(second.name);
-}
 
 /** @returns {Group[]} One group for each of `rooms`, then "No room". */
 function buildGroups(circle, rooms, children) {
@@ -18,7 +15,7 @@ function buildGroups(circle, rooms, children) {
     key: room?.id ?? `${circle.id}:noRoom`,
     circle,
     room,
-    children: children.filter((child) => getRoomId(child) === room?.id).sort(compareNames),
+    children: sortByName(children.filter((child) => getRoomId(child) === room?.id)),
   }));
 }
 
