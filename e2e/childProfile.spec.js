@@ -26,7 +26,7 @@ async function createFamily(backend) {
 const getBanner = (page) => page.getByRole('button', { name: /^Allergic to/ });
 
 test.describe('adding a child', () => {
-  test('the first child opens Today with the allergy and an empty timeline', async ({
+  test('acceptance 1: the first child opens Today with the allergy and an empty timeline', async ({
     backend,
     openDevice,
   }) => {
@@ -39,6 +39,16 @@ test.describe('adding a child', () => {
     await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
     await expect(getBanner(page)).toContainText('Allergic to peanut');
     await expect(page.getByText('Nothing logged yet today')).toBeVisible();
+  });
+
+  test('the new diary offers an invite for that child', async ({ backend, openDevice }) => {
+    const { page } = await openNewChildForm(openDevice, await backend.createAccount());
+    await getButton(page, 'Born today').click();
+    await getButton(page, 'Save').click();
+
+    await getButton(page, 'Invite a parent or helper').click();
+
+    await expect(page.getByRole('checkbox', { name: 'Test' })).toBeChecked();
   });
 
   test('nothing is created until a birth date is chosen', async ({ backend, openDevice }) => {

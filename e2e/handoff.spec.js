@@ -118,6 +118,32 @@ test("a dose given at home is pinned, and is the medicine's last dose", async ({
   await expect(diary.page.getByRole('button', { name: /^Paracetamol/ })).toContainText('at home');
 });
 
+test("an owner's note from home is pinned for the sitter", async ({
+  diary,
+  backend,
+  openDevice,
+}) => {
+  const { page, child } = diary;
+  const sitterDevice = await openAsMember({ backend, openDevice }, 'helper', child, 'Jess');
+
+  await page.getByRole('button', { name: 'Leave a note from home' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Back by eleven');
+  await page.getByRole('button', { name: 'Leave note' }).click();
+
+  const pinnedNote = sitterDevice.page.getByRole('region', { name: /^From Rosa at home/ });
+  await expect(pinnedNote).toContainText('Back by eleven');
+});
+
+test('a sitter sees the instructions on Today, and opens them', async ({ backend, openDevice }) => {
+  const owner = await backend.createAccount();
+  const child = await backend.createChild(owner, { instructions: 'Bed at 7:30' });
+  const { page } = await openAsMember({ backend, openDevice }, 'helper', child, 'Jess');
+
+  await page.getByRole('button', { name: 'Instructions Bed at 7:30' }).click();
+
+  await expect(page.getByText('Parents and owners keep this profile up to date.')).toBeVisible();
+});
+
 test('a parent deletes their note, which unpins it', async ({ diary, backend, openDevice }) => {
   const { page } = await openAsMember({ backend, openDevice }, 'parent', diary.child, 'Priya');
   await page.getByRole('button', { name: 'Leave a note from home' }).click();

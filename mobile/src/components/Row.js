@@ -13,6 +13,7 @@ import { Typography } from './Typography';
 export function Row({
   title,
   subtitle,
+  subtitleLineCount,
   value,
   icon,
   iconColor = 'accent',
@@ -34,7 +35,7 @@ export function Row({
             {title}
           </Typography>
           {!!subtitle && (
-            <Typography variant="secondary" color="textSecondary">
+            <Typography variant="secondary" color="textSecondary" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Typography>
           )}

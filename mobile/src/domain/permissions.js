@@ -18,8 +18,12 @@ export function isParent(child) {
   return child?.role === 'parent';
 }
 
+export function isHelper(child) {
+  return child?.role === 'helper';
+}
+
 export function isCaregiver(child) {
-  return isOwner(child) || child?.role === 'helper';
+  return isOwner(child) || isHelper(child);
 }
 
 export function canLog(child) {
@@ -50,7 +54,7 @@ export function canExport(child) {
 }
 
 export function canLeaveHomeNote(child) {
-  return isParent(child) && !child.archivedAt;
+  return (isOwner(child) || isParent(child)) && !child.archivedAt;
 }
 
 export function canDeleteHomeNote(homeNote, userId) {

@@ -5,9 +5,10 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { showErrorToast } from '../../components/Toast';
-import { canExport, isOwner } from '../../domain/permissions';
+import { canExport, canLeaveHomeNote, isOwner } from '../../domain/permissions';
 import { useExportDiary } from '../../hooks/useExportDiary';
 import { useOpenChild } from '../../hooks/useSelectedChild';
+import { NewHomeNoteRow } from '../HomeNote/NewHomeNoteRow';
 import { TaskRow } from './TaskRow';
 
 export function DiarySection({ child }) {
@@ -36,6 +37,7 @@ export function DiarySection({ child }) {
             onPress={() => navigation.navigate('NewInvite', { circleId, childIds: [childId] })}
           />
         )}
+        {canLeaveHomeNote(child) && <NewHomeNoteRow child={child} />}
         {canExport(child) && (
           <Row
             icon="document-text-outline"

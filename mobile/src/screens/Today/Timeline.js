@@ -4,41 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DiaryNotices } from '../../components/DiaryNotices';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { HistoryPending } from '../../components/HistoryPending';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { canLeaveHomeNote, canLog } from '../../domain/permissions';
 import { buildTimeline } from '../../domain/timeline';
 import { useChildSync, useRecords } from '../../hooks/useRecords';
 import { useBottomClearance } from '../../navigation/useBottomClearance';
 import { getNow } from '../../sync/clock';
 import { createUseStyles } from '../../theme';
-import { HomeNoteButton } from '../HomeNote/HomeNoteButton';
 import { DayBar } from './DayBar';
+import { EmptyDay } from './EmptyDay';
 import { EntryRow } from './EntryRow';
 import { HandoffRow, HomeNoteRow } from './NoteRows';
 import { PinnedNotes } from './PinnedNotes';
+import { RoleShortcut } from './RoleShortcut';
 import { StatusCard } from './StatusCard';
 
 const ROWS = { entry: EntryRow, handoff: HandoffRow, homeNote: HomeNoteRow };
 // A new entry belongs in view at the top, not scrolled away to hold the older rows still.
 const SCROLL_ANCHORING = { disabled: true };
-
-function EmptyDay({ child, isToday }) {
-  const { t } = useTranslation();
-  if (!isToday) {
-    return <EmptyState isCompact icon="calendar-clear-outline" title={t('today.emptyDayTitle')} />;
-  }
-  return (
-    <EmptyState
-      isCompact
-      icon="sunny-outline"
-      title={t('today.emptyTitle')}
-      message={canLog(child) ? t('today.emptyCaregiver') : t('today.emptyParent')}
-    />
-  );
-}
 
 export function Timeline({ child, day, isToday, onOpenDay }) {
   const { t } = useTranslation();
@@ -87,7 +71,7 @@ export function Timeline({ child, day, isToday, onOpenDay }) {
           <DiaryNotices />
           <PinnedNotes child={child} />
           <StatusCard child={child} isLoaded={childSync?.hasRecent} />
-          {canLeaveHomeNote(child) && <HomeNoteButton child={child} />}
+          <RoleShortcut child={child} />
           <DayBar
             child={child}
             day={day}
