@@ -9,7 +9,7 @@ const DAYS_WITH_GAP = [
   { daysAgo: 0, amountMl: 30 },
 ];
 
-test('acceptance check 9: one day shows the message, three days show charts', async ({
+test('acceptance 9: one day shows the message, three days show charts', async ({
   backend,
   openDevice,
 }) => {
