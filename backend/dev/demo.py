@@ -47,7 +47,7 @@ class DemoUsers:
     parent: UserContext
 
 
-def rewind(context: UserContext, age: timedelta) -> UserContext:
+def backdate_context(context: UserContext, age: timedelta) -> UserContext:
     return replace(context, now=context.now - age)
 
 
@@ -65,7 +65,7 @@ def create_children(owner: UserContext, circle_id: UUID) -> list[Child]:
     room_ids = {name: create_room(owner, circle_id, name) for name in ROOM_NAMES}
     return [
         children.create_child(
-            rewind(owner, timedelta(days=HISTORY_DAY_COUNT, minutes=-index)),
+            backdate_context(owner, timedelta(days=HISTORY_DAY_COUNT, minutes=-index)),
             ChildCreate(
                 circle_id=circle_id,
                 name=child.name,
@@ -127,11 +127,11 @@ def hand_off(context: UserContext, child_ids: list[UUID], note: str) -> list[Han
 def create_care_records(demo_users: DemoUsers, child_ids: list[UUID]) -> None:
     for days_ago, note in reversed(list(enumerate(EARLIER_HANDOFF_NOTES, start=1))):
         age = timedelta(days=days_ago)
-        for handoff in hand_off(rewind(demo_users.helper, age), child_ids, note):
-            handoffs.acknowledge_handoff(rewind(demo_users.owner, age), handoff.id)
+        for handoff in hand_off(backdate_context(demo_users.helper, age), child_ids, note):
+            handoffs.acknowledge_handoff(backdate_context(demo_users.owner, age), handoff.id)
     hand_off(demo_users.helper, child_ids, "Bottle in fridge")
 
-    parent = rewind(demo_users.parent, timedelta(days=1, hours=6))
+    parent = backdate_context(demo_users.parent, timedelta(days=1, hours=6))
     request = HomeNoteCreate(
         client_id=uuid4(),
         child_id=child_ids[0],
@@ -140,7 +140,9 @@ def create_care_records(demo_users: DemoUsers, child_ids: list[UUID]) -> None:
         given_at=parent.now - timedelta(hours=1),
     )
     home_note, _ = home_notes.create_home_note(parent, request)
-    home_notes.acknowledge_home_note(rewind(demo_users.helper, timedelta(days=1)), home_note.id)
+    home_notes.acknowledge_home_note(
+        backdate_context(demo_users.helper, timedelta(days=1)), home_note.id
+    )
 
 
 def build_email(name: str, email_suffix: str = "") -> str:

@@ -5,7 +5,7 @@ from tests.support.notifications import FEED, opt_in, run_notification_job
 from tests.support.sharing import create_room
 
 
-def spend_day_with_both_children(daycare: Daycare) -> None:
+def create_records_for_both_children(daycare: Daycare) -> None:
     room = create_room(daycare.owner, daycare.circle_id, "Theo's corner")
     daycare.owner.patch(f"/children/{daycare.other_child_id}", {"roomId": room["id"]})
     daycare.other_parent.create_home_note(daycare.other_child_id, text="Theo slept badly")
@@ -23,7 +23,7 @@ def find_other_family(daycare: Daycare, text: str) -> list[str]:
 
 def test_lists_and_exports_hold_nothing_of_the_other_family(api: Api, daycare: Daycare) -> None:
     opt_in(daycare.parent, "feed", "handoff")
-    spend_day_with_both_children(daycare)
+    create_records_for_both_children(daycare)
     run_notification_job(api.server)
     child_paths = [
         f"/children/{daycare.child_id}/{name}" for name in ("entries", "recent", "export")
@@ -40,7 +40,7 @@ def test_socket_carries_nothing_of_the_other_family(api: Api, daycare: Daycare) 
     opt_in(daycare.parent, "feed", "handoff")
     socket = api.connect_socket(daycare.parent)
 
-    spend_day_with_both_children(daycare)
+    create_records_for_both_children(daycare)
     run_notification_job(api.server)
 
     text = str(api.drain_events(socket))
