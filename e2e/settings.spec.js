@@ -1,5 +1,5 @@
 import { expect, test as baseTest } from './support/fixtures';
-import { choosePreference, openSettings, tapSettingsRow } from './support/settings';
+import { choosePreference, openNameSheet, openSettings, tapSettingsRow } from './support/settings';
 import { signInWithCode } from './support/signIn';
 import { getRows, logWithTile, openTodayTab } from './support/today';
 
@@ -12,7 +12,7 @@ const test = baseTest.extend({
 
 async function typeNewName(page, name) {
   await openSettings(page);
-  await page.getByRole('button', { name: /Change your name/ }).click();
+  await openNameSheet(page);
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
   await page.getByRole('button', { name: 'Save' }).click();
 }

@@ -5,6 +5,7 @@ import {
   getStatusCard,
   getTile,
   logWithTile,
+  openChildSwitcher,
   openQuickLog,
   openTodayTab,
 } from './support/today';
@@ -69,7 +70,8 @@ test("a helper's earlier end stands when someone ends the sleep meanwhile", asyn
   await page.getByRole('button', { name: 'Set end time' }).click();
   await page.getByLabel('Woke up', { exact: true }).fill('06:30');
   await owner.api.post(`/entries/${sleep.id}/end`, { endedAt: new Date().toISOString() });
-  await expect(getStatusCard(page)).toContainText('Awake');
+  // The open sheet hides the status card's role.
+  await expect(page.getByLabel('Right now')).toContainText('Awake');
 
   await page.getByRole('button', { name: 'Done' }).click();
 
@@ -110,7 +112,7 @@ test("one twin's sleep leaves the other's running", async ({ diary, backend }) =
   await backend.createEntry(owner, child, { type: 'sleep', minutesAgo: 20 });
   await backend.createChild(owner, { name: 'Nora', circleId: child.circleId });
   const switchChild = async (name) => {
-    await page.getByRole('button', { name: /switch child/ }).click();
+    await openChildSwitcher(page);
     await page.getByRole('dialog').getByRole('button', { name }).click();
   };
 

@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import {
   addVirtualAuthenticator,
+  openNameSheet,
   openSettings,
   setNotificationPermission,
   tapSettingsRow,
@@ -82,7 +83,7 @@ test('settings', async ({ backend, openDevice }) => {
   await device.capture('settings/language');
   await page.getByRole('radio', { name: 'Automatic' }).click();
 
-  await getButton(page, /Change your name/).click();
+  await openNameSheet(page);
   await page.getByRole('textbox', { name: 'Your name' }).fill(`${LONG_NAME}ff`);
   await getButton(page, 'Save').click();
   await device.capture('settings/name-too-long');

@@ -4,6 +4,7 @@ import {
   getStatusCard,
   getTile,
   logWithTile,
+  openChildSwitcher,
   openQuickLog,
   openTodayTab,
 } from '../support/today';
@@ -34,7 +35,7 @@ test('a filled day', async ({ demo, openDevice }) => {
   await page.getByRole('button', { name: /^Yesterday/ }).click();
   await device.capture('today/day-sheet');
   await page.getByRole('button', { name: 'Back to today' }).click();
-  await page.getByRole('button', { name: /switch child/ }).click();
+  await openChildSwitcher(page);
   await device.capture('today/switcher');
 });
 

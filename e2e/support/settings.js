@@ -11,6 +11,11 @@ export async function tapSettingsRow(page, title) {
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 
+/** From Settings, taps the card with the user's name and e-mail address. */
+export function openNameSheet(page) {
+  return page.getByRole('button', { name: /@example\.com$/ }).click();
+}
+
 export async function choosePreference(page, title, option) {
   await tapSettingsRow(page, title);
   await page.getByRole('radio', { name: option }).click();

@@ -15,6 +15,14 @@ export async function openTodayTab(page) {
   await expect(getStatusCard(page)).toBeVisible();
 }
 
+/** Taps the child's name at the top of Today. */
+export function openChildSwitcher(page) {
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByRole('heading') })
+    .click();
+}
+
 /** Returns the Quick-log sheet, once it is open. */
 export async function openQuickLog(page) {
   await page.getByRole('button', { name: 'Quick-log' }).click();

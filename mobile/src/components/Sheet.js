@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 
 import { useAdapters } from '../adapters/AdaptersContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useRegisterOpenSheet } from '../hooks/useOpenSheetCount';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { useBottomInset } from '../navigation/useBottomClearance';
 import { createUseStyles, useTheme } from '../theme';
@@ -32,6 +34,8 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
   const modalRef = useRef(null);
   // The content outlives this component in the library's portal, where React state can't reach it.
   const [lifecycle] = useState(() => createStore(() => ({ isClosing: false })));
+  useRegisterOpenSheet();
+  useAnnouncement(label);
 
   const closeIfOpen = () => {
     if (!lifecycle.getState().isClosing) onClose();

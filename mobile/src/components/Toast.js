@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import ToastMessage from 'react-native-toast-message';
 
 import { useIsCompact } from '../hooks/useIsCompact';
@@ -13,6 +14,7 @@ import { Typography } from './Typography';
 
 const PLAIN_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 /**
  * Shows `message` above the tab bar and announces it.
@@ -86,12 +88,14 @@ const toastConfig = {
 
 export function ToastHost() {
   const bottomOffset = useTabBarClearance();
+  const isMotionReduced = useReducedMotion();
   return (
     <ToastMessage
       type="message"
       config={toastConfig}
       position="bottom"
       bottomOffset={bottomOffset}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }

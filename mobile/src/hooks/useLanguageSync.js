@@ -13,7 +13,7 @@ export function useLanguageSync() {
   const { language } = useTranslation().i18n;
   const serverLanguage = useCurrentUser().language;
   const { isOffline } = useSyncStatus();
-  const { mutateAsync: updateProfile } = useUpdateProfile();
+  const { mutateAsync: updateProfile } = useUpdateProfile({ hasHaptics: false });
   const sentLanguageRef = useRef(null);
 
   useEffect(() => {

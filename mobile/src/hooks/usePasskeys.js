@@ -8,12 +8,15 @@ export function usePasskeys() {
 /** The mutation resolves to the new passkey, or to null when the user closes the system prompt. */
 export function useAddPasskey() {
   const { deviceName, passkeys } = useAdapters();
-  return useServerMutation(async (api) => {
-    const { data: options } = await api.post('/me/passkeys/options');
-    const credential = await passkeys.createCredential(options);
-    if (!credential) return null;
-    return (await api.post('/me/passkeys', { credential, deviceName })).data;
-  });
+  return useServerMutation(
+    async (api) => {
+      const { data: options } = await api.post('/me/passkeys/options');
+      const credential = await passkeys.createCredential(options);
+      if (!credential) return null;
+      return (await api.post('/me/passkeys', { credential, deviceName })).data;
+    },
+    { hasHaptics: false },
+  );
 }
 
 export function useRemovePasskey() {

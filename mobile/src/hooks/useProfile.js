@@ -9,8 +9,8 @@ import { useCurrentUser } from './useCircles';
 import { useServerMutation } from './useServer';
 
 /** The mutation that saves the given fields of the signed-in user. */
-export function useUpdateProfile() {
-  return useServerMutation((api, changes) => api.patch('/me', changes));
+export function useUpdateProfile(options) {
+  return useServerMutation((api, changes) => api.patch('/me', changes), options);
 }
 
 /** The form with the one field `displayName`. `onSaved` runs once the server has the name. */

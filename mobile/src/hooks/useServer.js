@@ -1,6 +1,7 @@
 // For what cannot be queued: these hooks need the server, and fail at once without it.
 
 import { useMutation, useQuery } from '@tanstack/react-query';
+import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useApi } from './useApi';
@@ -22,9 +23,13 @@ export function useServerQuery(key, fetchData, options) {
  * @param {object} [options]
  * @param {boolean} [options.isRemovingChildren] The user's own removal of a child is not reported
  *   to them as lost access.
+ * @param {boolean} [options.hasHaptics] False where success is not a save that the user asked for.
  * @param {{id: string}} [options.scope] Mutations with the same scope id run in series.
  */
-export function useServerMutation(sendRequest, { isRemovingChildren = false, scope } = {}) {
+export function useServerMutation(
+  sendRequest,
+  { isRemovingChildren = false, hasHaptics = true, scope } = {},
+) {
   const api = useApi();
   const { engine, queryClient } = useDiary();
 
@@ -39,6 +44,7 @@ export function useServerMutation(sendRequest, { isRemovingChildren = false, sco
     try {
       const result = await sendRequest(api, variables);
       await refreshQueries();
+      if (hasHaptics) Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       return result;
     } catch (error) {
       if (STALE_STATE_CODES.has(error.code)) engine.syncNow();

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ChildFormScreen } from '../screens/ChildForm/ChildFormScreen';
 import { ChildProfileScreen } from '../screens/ChildProfile/ChildProfileScreen';
@@ -19,8 +20,9 @@ import { DiaryTabs } from './DiaryTabs';
 const Stack = createNativeStackNavigator();
 
 export function DiaryStack() {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={DiaryTabs} />
       <Stack.Screen name="ChildForm" component={ChildFormScreen} />
       <Stack.Screen name="ChildProfile" component={ChildProfileScreen} />

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { GradientFill } from '../components/GradientFill';
 import { Icon } from '../components/Icon';
@@ -10,6 +10,8 @@ import { applyOpacity, createUseStyles, maxFontScales, useTheme } from '../theme
 import { useBottomInset } from './useBottomClearance';
 
 const TAB_ICONS = { Rooms: 'grid', Today: 'today', Patterns: 'stats-chart', Settings: 'settings' };
+// iOS has no trait for the roles "tab" and "tablist". VoiceOver reads a "tabbar"'s items as tabs.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 function Tab({ icon, label, isSelected, onPress }) {
   const styles = useStyles();
@@ -63,7 +65,7 @@ export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
         colors={[applyOpacity(colors.background, 0), colors.background, colors.background]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
-      <View role="tablist" style={styles.bar}>
+      <View {...TAB_BAR_ROLE} style={styles.bar}>
         {tabs.slice(0, tabs.length / 2)}
         {onQuickLog && <View style={styles.actionGap} />}
         {tabs.slice(tabs.length / 2)}

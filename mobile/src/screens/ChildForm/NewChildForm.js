@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { isOwner } from '../../domain/permissions';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCircles } from '../../hooks/useCircles';
 import { useServerMutation } from '../../hooks/useServer';
 import { createChild } from './childRequests';
@@ -31,7 +32,12 @@ export function NewChildForm({ initialCircleId, initialRoomId }) {
     const circleName = t('rooms.circle.defaultName', { name: user.displayName });
     mutation.mutate(
       { profile, circleName, knownChildIds },
-      { onSuccess: (child) => openSavedChild(child.id) },
+      {
+        onSuccess: (child) => {
+          openSavedChild(child.id);
+          announceDone(t);
+        },
+      },
     );
   }
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import * as Haptics from 'expo-haptics';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +25,6 @@ export function useChildForm(initialChild, { isCircleRequired } = {}) {
   const markSaved = useDiscardGuard(form.formState.isDirty);
 
   function openSavedChild(childId) {
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     markSaved();
     openChild(childId);
   }

@@ -10,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { SyncNotice } from '../../components/SyncNotice';
 import { Typography } from '../../components/Typography';
 import { canDeleteHomeNote } from '../../domain/permissions';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useAuthorName, useCurrentUser } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
@@ -41,6 +42,7 @@ export function HomeNoteSheet({ homeNote }) {
     await save(async () => {
       await deleteHomeNote(homeNote);
       closeLogSheet();
+      announceDone(t);
     });
   };
 

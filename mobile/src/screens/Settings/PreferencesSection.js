@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { showErrorToast } from '../../components/Toast';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../hooks/useCircles';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useUpdateProfile } from '../../hooks/useProfile';
@@ -15,7 +16,10 @@ function UnitRow() {
   const updateProfile = useUpdateProfile();
   const unit = updateProfile.isPending ? updateProfile.variables.unit : savedUnit;
   const saveUnit = (newUnit) =>
-    updateProfile.mutate({ unit: newUnit }, { onError: (error) => showErrorToast(t, error) });
+    updateProfile.mutate(
+      { unit: newUnit },
+      { onSuccess: () => announceDone(t), onError: (error) => showErrorToast(t, error) },
+    );
   return (
     <PreferenceRow
       icon="beaker-outline"

@@ -9,13 +9,17 @@ import { PersonAvatar } from '../../components/PersonAvatar';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../hooks/useCircles';
 import { useDisplayNameForm } from '../../hooks/useProfile';
 import { createUseStyles } from '../../theme';
 
 function NameSheet({ onClose }) {
   const { t } = useTranslation();
-  const form = useDisplayNameForm(onClose);
+  const form = useDisplayNameForm(() => {
+    onClose();
+    announceDone(t);
+  });
   return (
     <Sheet label={t('settings.nameTitle')} isDirty={form.isDirty} onClose={onClose}>
       <Heading variant="sheetTitle" title={t('settings.nameTitle')} />
@@ -35,7 +39,7 @@ export function ProfileCard() {
     <>
       <RowGroup style={styles.card}>
         <Row
-          aria-label={t('settings.editName', { name: displayName, email })}
+          accessibilityHint={t('settings.editName')}
           leading={<PersonAvatar name={displayName} size="md" />}
           title={displayName}
           subtitle={email}

@@ -49,7 +49,7 @@ export function ChildTitle({ child, options }) {
   return (
     <>
       <Touchable
-        aria-label={t('today.switchFrom', { name })}
+        accessibilityHint={t('today.switchChild')}
         onPress={() => setIsPickerOpen(true)}
         style={styles.title}
       >

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { TapGuard } from '../../components/TapGuard';
 import { Typography } from '../../components/Typography';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useAuthorName } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
@@ -44,7 +45,7 @@ function PinnedNote({ index, label, text, doseText, onAcknowledge }) {
           variant="secondary"
           icon="checkmark"
           label={t('care.gotIt')}
-          onPress={() => save(onAcknowledge)}
+          onPress={() => save(() => onAcknowledge().then(() => announceDone(t)))}
         />
       </Card>
       {/* Acknowledging the note above moves this one under the finger, still unread. */}

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { canEndShift, canLog } from '../../domain/permissions';
 import { getChildShifts } from '../../domain/status';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useAuthorName, useCircles } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
@@ -59,7 +60,7 @@ export function ShiftLine({ child, now }) {
       message: t('care.forgotten.message'),
       confirmLabel: t('care.forgotten.confirm'),
     });
-    if (isConfirmed) await save(() => endShift(shift));
+    if (isConfirmed) await save(() => endShift(shift).then(() => announceDone(t)));
   };
   const getShiftAction = (shift) => {
     if (shift.userId === user.id) {

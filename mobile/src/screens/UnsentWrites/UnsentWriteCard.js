@@ -10,6 +10,7 @@ import { IconTile } from '../../components/IconTile';
 import { SyncNotice } from '../../components/SyncNotice';
 import { showToast } from '../../components/Toast';
 import { Typography } from '../../components/Typography';
+import { announceDone } from '../../hooks/useAnnouncement';
 import { useChild } from '../../hooks/useCircles';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalSave } from '../../hooks/useLocalSave';
@@ -43,7 +44,11 @@ export function UnsentWriteCard({ write, onRetry, onDiscard }) {
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await save(() => onDiscard(write));
+    if (!isConfirmed) return;
+    await save(async () => {
+      await onDiscard(write);
+      announceDone(t);
+    });
   };
   const renderAction = (label, onPress, variant = 'secondary') => (
     <Button isCompact variant={variant} label={label} onPress={onPress} />

@@ -9,6 +9,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { Heading } from '../../../components/Heading';
 import { Sheet } from '../../../components/Sheet';
 import { showToast } from '../../../components/Toast';
+import { announceDone } from '../../../hooks/useAnnouncement';
 import { useServerMutation } from '../../../hooks/useServer';
 import { createTextSchema } from '../../../i18n/createTextSchema';
 
@@ -37,6 +38,7 @@ export function NameSheet({
       onSuccess: () => {
         onClose();
         if (getSuccessMessage) showToast({ message: getSuccessMessage(values) });
+        else announceDone(t);
       },
     });
   });

@@ -9,6 +9,7 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { getCircleRooms } from '../../../domain/rooms';
+import { announceDone } from '../../../hooks/useAnnouncement';
 import { useCircles } from '../../../hooks/useCircles';
 import { useServerMutation } from '../../../hooks/useServer';
 
@@ -30,6 +31,11 @@ export function ReorderRoomsSheet({ circle, onClose }) {
     const ids = [...roomIds];
     [ids[index], ids[otherIndex]] = [ids[otherIndex], ids[index]];
     setOrderedIds(ids);
+  }
+
+  function closeSavedSheet() {
+    onClose();
+    announceDone(t);
   }
 
   const renderArrows = ({ name }, index) => (
@@ -65,7 +71,7 @@ export function ReorderRoomsSheet({ circle, onClose }) {
       <Button
         label={t('common.save')}
         isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(roomIds, { onSuccess: onClose })}
+        onPress={() => mutation.mutate(roomIds, { onSuccess: closeSavedSheet })}
       />
     </Sheet>
   );
