@@ -22,7 +22,8 @@ export const MIGRATIONS = [
   );
 
   -- Entries, handoffs and home notes as the server last sent them. The record itself is body;
-  -- the other columns exist to be indexed.
+  -- the other columns exist to be indexed. Every index begins with child_id, so that storing a page
+  -- of one child's history rewrites only that child's part of it.
   CREATE TABLE server_records (
     client_id TEXT NOT NULL,
     kind TEXT NOT NULL,
@@ -37,7 +38,7 @@ export const MIGRATIONS = [
     medicine_key TEXT,
     given_at INTEGER,
     body TEXT NOT NULL,
-    PRIMARY KEY (client_id, kind, child_id)
+    PRIMARY KEY (child_id, client_id, kind)
   );
   CREATE INDEX records_by_time ON server_records (child_id, kind, is_deleted, occurred_at);
   CREATE INDEX records_by_type ON server_records (child_id, type, occurred_at)

@@ -88,7 +88,9 @@ export async function readLatestEntries(connection, scope) {
 /** @returns The entry with `clientId`, or null if it is deleted or unknown. */
 export async function readEntry(connection, userId, clientId) {
   const row = await connection.getFirstAsync(
-    `SELECT child_id FROM server_records WHERE client_id = $clientId AND kind = 'entry'
+    `SELECT child_id FROM server_records
+     WHERE child_id IN (SELECT child_id FROM child_sync)
+       AND client_id = $clientId AND kind = 'entry'
      UNION ALL
      SELECT child_id FROM pending_writes WHERE record_id = $clientId AND kind = 'entry'`,
     { $clientId: clientId },
