@@ -43,6 +43,7 @@ function CircleRow({ circle, isSelecting, openSheet }) {
 
 function EmptyCircleRow({ circle }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const addButton = (
     <Button
@@ -52,7 +53,7 @@ function EmptyCircleRow({ circle }) {
     />
   );
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={styles.emptyCircle}>
       <EmptyState
         isCompact
         icon={CHILD_ICON}
@@ -121,4 +122,5 @@ const useStyles = createUseStyles(({ colors, sizes, spacing }) => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
   },
+  emptyCircle: { marginTop: spacing.md },
 }));

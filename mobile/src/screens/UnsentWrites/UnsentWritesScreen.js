@@ -18,29 +18,32 @@ export function UnsentWritesScreen() {
   const paddingBottom = useBottomClearance();
   const { writes, retryWrite, discardWrite } = useUnsentWrites();
 
-  return (
-    <Screen
-      isScrollable={false}
-      header={<StackHeading title={t('sync.title')} subtitle={t('sync.subtitle')} />}
-    >
-      {writes.length === 0 ? (
+  if (writes.length === 0) {
+    return (
+      <Screen header={<StackHeading />}>
         <EmptyState
           icon="cloud-done-outline"
           title={t('sync.emptyTitle')}
           message={t('sync.emptyMessage')}
         />
-      ) : (
-        <FlashList
-          data={[...writes.filter(isRejected), ...writes.filter((write) => !isRejected(write))]}
-          keyExtractor={(write) => `${write.kind}:${write.recordId}`}
-          contentContainerStyle={{ paddingBottom }}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <UnsentWriteCard write={item} onRetry={retryWrite} onDiscard={discardWrite} />
-            </View>
-          )}
-        />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeading title={t('sync.title')} subtitle={t('sync.subtitle')} />}
+    >
+      <FlashList
+        data={[...writes.filter(isRejected), ...writes.filter((write) => !isRejected(write))]}
+        keyExtractor={(write) => `${write.kind}:${write.recordId}`}
+        contentContainerStyle={{ paddingBottom }}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <UnsentWriteCard write={item} onRetry={retryWrite} onDiscard={discardWrite} />
+          </View>
+        )}
+      />
     </Screen>
   );
 }
