@@ -1,5 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createUseStyles } from '../theme';
 import { IconTile } from './IconTile';
@@ -9,6 +10,7 @@ import { Typography } from './Typography';
 /** A centred question, open while it is mounted. `children` are its fields and buttons. */
 export function Dialog({ icon, title, message, isDestructive = false, onClose, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -20,7 +22,7 @@ export function Dialog({ icon, title, message, isDestructive = false, onClose, c
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView contentContainerStyle={styles.center} keyboardShouldPersistTaps="handled">
-          <View style={styles.dialog}>
+          <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
             <View style={styles.text}>
               {icon && (
                 <IconTile

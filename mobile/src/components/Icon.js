@@ -1,9 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import { useTheme } from '../theme';
+import { maxFontScales, useTheme } from '../theme';
 
 const MATERIAL_PREFIX = 'material:';
+// These sizes sit in a line of text, and grow with it.
+const INLINE_SIZES = new Set(['xs', 'sm']);
 
 /** Decorative. `name` is an Ionicons name, or a Material Community name after "material:". */
 export function Icon({ name, size = 'md', color = 'text', style }) {
@@ -15,6 +17,8 @@ export function Icon({ name, size = 'md', color = 'text', style }) {
       name={name.replace(MATERIAL_PREFIX, '')}
       size={sizes.icon[size]}
       color={colors[color]}
+      allowFontScaling={INLINE_SIZES.has(size)}
+      maxFontSizeMultiplier={maxFontScales.heading}
       style={style}
     />
   );

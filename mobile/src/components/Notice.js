@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { createUseStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
@@ -13,11 +14,13 @@ export function Notice({
   ...viewProps
 }) {
   const styles = useStyles();
-  const { tints } = useTheme();
+  const { sizes, tints } = useTheme();
+  // With large text, a wide action moves below the message.
+  const flexBasis = sizes.minTextWidth * useFontScale();
   return (
     <View style={[styles.notice, { backgroundColor: tints[color] }]} {...viewProps}>
       <Icon name={icon} color={color} />
-      <Typography variant="secondary" style={styles.message}>
+      <Typography variant="secondary" style={[styles.message, { flexBasis }]}>
         {message}
       </Typography>
       {action}
@@ -28,10 +31,12 @@ export function Notice({
 const useStyles = createUseStyles(({ radii, spacing }) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1 },
 }));

@@ -93,6 +93,8 @@ export function Sheet({ label, isDirty = false, onClose, children }) {
       <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View
           ref={contentRef}
+          // A flattened view would not get VoiceOver's escape gesture.
+          collapsable={false}
           role="dialog"
           aria-modal
           aria-label={label}

@@ -2,6 +2,7 @@ import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
+import { useFontScale } from '../hooks/useFontScale';
 import { createUseStyles, maxFontScales, useTheme } from '../theme';
 import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
@@ -30,7 +31,8 @@ export function TextField({
   ...inputProps
 }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, sizes } = useTheme();
+  const minHeight = sizes.textArea * useFontScale();
   const Input = useTextInputComponent();
   const backgroundColor = colors[useControlColor()];
   const [isFocused, setIsFocused] = useState(false);
@@ -58,7 +60,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multiline, { minHeight }],
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -91,5 +97,5 @@ const useStyles = createUseStyles(({ colors, radii, sizes, spacing, typography }
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: sizes.textArea, maxHeight: sizes.textArea * 2, textAlignVertical: 'top' },
+  multiline: { maxHeight: sizes.textArea * 2, textAlignVertical: 'top' },
 }));

@@ -65,7 +65,7 @@ export function FloatingTabBar({ state, descriptors, navigation, onQuickLog }) {
         colors={[applyOpacity(colors.background, 0), colors.background, colors.background]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
-      <View {...TAB_BAR_ROLE} style={styles.bar}>
+      <View {...TAB_BAR_ROLE} collapsable={false} style={styles.bar}>
         {tabs.slice(0, tabs.length / 2)}
         {onQuickLog && <View style={styles.actionGap} />}
         {tabs.slice(tabs.length / 2)}

@@ -9,6 +9,7 @@ export const sizes = {
   control: 52,
   row: 56,
   textArea: 104,
+  minTextWidth: 96,
   contentMaxWidth: 640,
   dialogMaxWidth: 400,
   narrowScreenWidth: 360,

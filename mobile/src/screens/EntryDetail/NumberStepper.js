@@ -14,10 +14,17 @@ export function NumberStepper({ label, unitLabel, inputMode, text, error, onChan
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const Input = useTextInputComponent();
+  // A screen reader speaks the focused button's new value after each step.
+  const stepValue = { text: text && `${text} ${unitLabel}` };
   return (
     <>
       <Card style={styles.stepper}>
-        <IconButton icon="remove" label={t('log.form.less')} onPress={() => onStep(-1)} />
+        <IconButton
+          icon="remove"
+          label={t('log.form.less')}
+          accessibilityValue={stepValue}
+          onPress={() => onStep(-1)}
+        />
         <View style={styles.value}>
           <Input
             aria-label={label}
@@ -36,7 +43,12 @@ export function NumberStepper({ label, unitLabel, inputMode, text, error, onChan
             {unitLabel}
           </Typography>
         </View>
-        <IconButton icon="add" label={t('log.form.more')} onPress={() => onStep(1)} />
+        <IconButton
+          icon="add"
+          label={t('log.form.more')}
+          accessibilityValue={stepValue}
+          onPress={() => onStep(1)}
+        />
       </Card>
       <FieldMessage error={error} />
     </>

@@ -6,7 +6,7 @@ import { applyOpacity, createUseStyles } from '../../theme';
 import { describeDayValue } from './describeDayValue';
 
 /** One button over each bar. Their labels are the chart's text equivalent for screen readers. */
-export function DayColumns({ chart, days, selectedIndex, onPressDay, renderContent }) {
+export function DayColumns({ chart, days, selectedIndex, onPressDay }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -27,9 +27,7 @@ export function DayColumns({ chart, days, selectedIndex, onPressDay, renderConte
           }
           onPress={() => onPressDay(index)}
           style={({ pressed }) => [styles.column, pressed && styles.pressed]}
-        >
-          {renderContent?.(index)}
-        </Pressable>
+        />
       ))}
     </View>
   );
@@ -37,6 +35,6 @@ export function DayColumns({ chart, days, selectedIndex, onPressDay, renderConte
 
 const useStyles = createUseStyles(({ colors, spacing }) => ({
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: spacing.sm },
+  column: { flex: 1, borderRadius: spacing.sm },
   pressed: { backgroundColor: applyOpacity(colors.textSecondary) },
 }));

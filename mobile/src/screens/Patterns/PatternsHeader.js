@@ -46,7 +46,7 @@ function ChildTitle({ child }) {
   return (
     <>
       <Touchable
-        aria-label={t('patterns.switchChild', { name })}
+        accessibilityHint={t('today.switchChild')}
         onPress={() => setIsPickerOpen(true)}
         style={styles.child}
       >

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getMaxValue, layoutBars } from '../../components/charts/geometry';
@@ -20,11 +20,10 @@ export function WeekChart({ chart, days, highlightedIndex, ...columnProps }) {
   const height = chartSizes.plotHeight;
   const bars = layoutBars(chart.plotValues, { maxValue: getMaxValue(chart.plotValues), height });
 
-  function renderLabels(index) {
-    const { isGap, rect } = bars[index];
+  function renderLabels({ isGap, rect }, index) {
     const isHighlighted = index === highlightedIndex;
     return (
-      <>
+      <View key={days[index].start} style={styles.column}>
         <ChartLabel
           isHighlighted={isHighlighted}
           style={{ marginBottom: rect.height + spacing.xs }}
@@ -36,7 +35,7 @@ export function WeekChart({ chart, days, highlightedIndex, ...columnProps }) {
             {format.formatWeekday(days[index].start)}
           </ChartLabel>
         </View>
-      </>
+      </View>
     );
   }
 
@@ -52,12 +51,17 @@ export function WeekChart({ chart, days, highlightedIndex, ...columnProps }) {
           />
         </Svg>
       </View>
-      <DayColumns chart={chart} days={days} renderContent={renderLabels} {...columnProps} />
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.labels]}>
+        {bars.map(renderLabels)}
+      </View>
+      <DayColumns chart={chart} days={days} {...columnProps} />
     </View>
   );
 }
 
 const useStyles = createUseStyles(({ spacing }) => ({
   chart: { paddingVertical: chartSizes.valueLabelHeight, marginHorizontal: -spacing.xs },
+  labels: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   weekday: { height: chartSizes.valueLabelHeight, justifyContent: 'flex-end' },
 }));

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { applyOpacity, createUseStyles, entryIcons, maxFontScales, useTheme } from '../../theme';
+import { useFontScale } from '../../hooks/useFontScale';
+import { applyOpacity, createUseStyles, entryIcons, useTheme } from '../../theme';
 import { diarySizes } from '../../theme/diarySizes';
 
 const BORDER_OPACITY = 0.3;
@@ -13,7 +12,7 @@ export function LogTile({ type, icon = entryIcons[type], title, detail, onPress 
   const styles = useStyles();
   const { colors, tints } = useTheme();
   // With large text the grid has fewer columns, so that no title breaks inside a word.
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.text);
+  const fontScale = useFontScale();
   return (
     <Touchable
       aria-label={`${title}, ${detail}`}

@@ -43,6 +43,8 @@ export const ChildCard = memo(function ChildCard({ child, isSelected, onPress, s
           </Typography>
           {child.allergies.length > 0 && !isCheckbox && (
             <View
+              // A flattened view would take its label out of the card's spoken name.
+              collapsable={false}
               role="img"
               aria-label={t('common.allergicTo', { allergies: formatList(child.allergies) })}
             >

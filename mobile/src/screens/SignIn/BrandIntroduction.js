@@ -17,7 +17,7 @@ export function BrandIntroduction() {
     <View style={styles.introduction}>
       <BrandMark />
       <View style={styles.text}>
-        <Typography variant="display" role="heading">
+        <Typography variant="display" role="heading" allowFontScaling={false}>
           {t('common.appName')}
         </Typography>
         <Typography variant="lead" color="textSecondary">

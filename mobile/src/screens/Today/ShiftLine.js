@@ -11,14 +11,16 @@ import { getChildShifts } from '../../domain/status';
 import { announceDone } from '../../hooks/useAnnouncement';
 import { useCareActions } from '../../hooks/useCareActions';
 import { useAuthorName, useCircles } from '../../hooks/useCircles';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { createUseStyles } from '../../theme';
 
 function Line({ text, action }) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isStacked && styles.stackedLine]}>
       <Icon name="person-circle-outline" color="onPrimary" />
       <Typography variant="secondary" color="onPrimary" style={styles.text}>
         {text}
@@ -27,7 +29,7 @@ function Line({ text, action }) {
         <Touchable
           aria-label={action.accessibilityLabel}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
         >
           <Typography variant="secondaryStrong" color="onPrimary">
             {action.label}
@@ -107,8 +109,10 @@ const useStyles = createUseStyles(({ sizes, spacing }) => ({
   lines: { marginVertical: -spacing.md },
   line: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
+  stackedLine: { flexWrap: 'wrap', rowGap: 0, paddingVertical: spacing.sm },
+  stackedAction: { width: '100%' },
+  inlineAction: { maxWidth: '45%' },
   action: {
-    maxWidth: '45%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

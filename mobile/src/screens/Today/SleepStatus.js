@@ -7,13 +7,14 @@ import { Typography } from '../../components/Typography';
 import { canLog } from '../../domain/permissions';
 import { getSleepStatus } from '../../domain/status';
 import { useEntryLogging } from '../../hooks/useEntryLogging';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { openEntryDetail } from '../../hooks/useLogSheet';
 import { createUseStyles, entryIcons } from '../../theme';
 
-function WakeButton({ sleep, isStale }) {
+function WakeButton({ sleep, isStale, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const save = useLocalSave({ isSingleUse: true });
@@ -21,7 +22,7 @@ function WakeButton({ sleep, isStale }) {
   const endSleep = () =>
     isStale ? openEntryDetail(sleep, { isEnding: true }) : save(() => logSleepEnds([sleep]));
   return (
-    <Touchable onPress={endSleep} style={styles.button}>
+    <Touchable onPress={endSleep} style={[styles.button, style]}>
       <Typography variant="control" color="onPrimaryAccent" align="center">
         {isStale ? t('today.status.setEnd') : t('today.status.wokeUp')}
       </Typography>
@@ -34,19 +35,20 @@ export function SleepStatus({ child, latest, now, isLoaded }) {
   const styles = useStyles();
   const format = useFormat();
   const isCompact = useIsCompact();
+  const isStacked = useIsLargeText();
   const status = getSleepStatus(latest, now);
   const { openSleep } = latest;
 
   const title = status.isStale ? t('today.status.stillAsleep') : format.formatSleepStatus(status);
   const unknownDetail = isLoaded ? t('today.status.noSleep') : t('common.loading');
   return (
-    <View style={styles.line}>
+    <View style={isStacked ? styles.stack : styles.line}>
       {!isCompact && (
         <View style={styles.icon}>
           <Icon name={openSleep ? entryIcons.sleep : 'sunny-outline'} size="lg" color="onPrimary" />
         </View>
       )}
-      <View accessible style={styles.text}>
+      <View accessible style={!isStacked && styles.text}>
         <Typography variant="title" color="onPrimary" isTabular>
           {title ?? t('today.status.label')}
         </Typography>
@@ -57,7 +59,12 @@ export function SleepStatus({ child, latest, now, isLoaded }) {
         </Typography>
       </View>
       {openSleep && canLog(child) && (
-        <WakeButton key={openSleep.clientId} sleep={openSleep} isStale={status.isStale} />
+        <WakeButton
+          key={openSleep.clientId}
+          sleep={openSleep}
+          isStale={status.isStale}
+          style={!isStacked && styles.inlineButton}
+        />
       )}
     </View>
   );
@@ -65,6 +72,7 @@ export function SleepStatus({ child, latest, now, isLoaded }) {
 
 const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { gap: spacing.md },
   icon: {
     width: sizes.target,
     height: sizes.target,
@@ -74,8 +82,8 @@ const useStyles = createUseStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.onPrimaryTile,
   },
   text: { flex: 1 },
+  inlineButton: { maxWidth: '45%' },
   button: {
-    maxWidth: '45%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.round,
