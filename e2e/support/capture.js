@@ -18,7 +18,8 @@ async function takeSettledScreenshot(page) {
   return previous;
 }
 
-async function saveScreenshot(page, fileName) {
+/** Saves the screen as `screenshots/<fileName>.png`. */
+export async function saveScreenshot(page, fileName) {
   const filePath = path.join(OUTPUT_DIRECTORY, `${fileName}.png`);
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, await takeSettledScreenshot(page));
