@@ -1,6 +1,6 @@
 import { test } from './support/diary';
 import { expect } from './support/fixtures';
-import { getRows, listRowTexts, logWithTile, openTodayTab } from './support/today';
+import { getRows, getStatusCard, listRowTexts, logWithTile, openTodayTab } from './support/today';
 
 test('acceptance 7: three offline entries sync once, past a restart and a lost reply', async ({
   diary,
@@ -70,4 +70,21 @@ test('with the socket down, polling still brings a new entry', async ({ diary, b
   await backend.createEntry(owner, child, { type: 'mood', data: { level: 4 } });
 
   await expect(getRows(page, 'Happy')).toBeVisible({ timeout: 25_000 });
+});
+
+test('offline before its first sync, Today says that entries are missing', async ({
+  backend,
+  openDevice,
+}) => {
+  const owner = await backend.createAccount();
+  await backend.createChild(owner);
+  const device = await openDevice(owner, {
+    beforeLoad: (newDevice) => newDevice.failRequests('GET', /^\/children\//),
+  });
+  await openTodayTab(device.page);
+
+  await device.goOffline();
+
+  await expect(device.page.getByText('Today’s entries aren’t here yet')).toBeVisible();
+  await expect(getStatusCard(device.page)).toContainText('Not synced yet');
 });

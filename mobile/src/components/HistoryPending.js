@@ -6,14 +6,14 @@ import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
 
 /** Stands in for content that would be wrong without a child's full history. */
-export function HistoryPending({ message }) {
+export function HistoryPending({ loadingMessage, offlineTitle }) {
   const { t } = useTranslation();
   const { isOffline, syncNow } = useSyncStatus();
-  if (!isOffline) return <LoadingState message={message ?? t('patterns.loadingHistory')} />;
+  if (!isOffline) return <LoadingState message={loadingMessage ?? t('patterns.loadingHistory')} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={t('patterns.historyOfflineTitle')}
+      title={offlineTitle ?? t('patterns.historyOfflineTitle')}
       message={t('patterns.historyOfflineMessage')}
     >
       <Button variant="secondary" label={t('common.tryAgain')} onPress={() => syncNow()} />

@@ -12,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalSave } from '../../hooks/useLocalSave';
 import { openEntryDetail } from '../../hooks/useLogSheet';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { createUseStyles, entryIcons } from '../../theme';
 
 function WakeButton({ sleep, isStale, style }) {
@@ -36,11 +37,13 @@ export function SleepStatus({ child, latest, now, isLoaded }) {
   const format = useFormat();
   const isCompact = useIsCompact();
   const isStacked = useIsLargeText();
+  const { isOffline } = useSyncStatus();
   const status = getSleepStatus(latest, now);
   const { openSleep } = latest;
 
   const title = status.isStale ? t('today.status.stillAsleep') : format.formatSleepStatus(status);
-  const unknownDetail = isLoaded ? t('today.status.noSleep') : t('common.loading');
+  const pendingDetail = isOffline ? t('rooms.status.notSynced') : t('common.loading');
+  const unknownDetail = isLoaded ? t('today.status.noSleep') : pendingDetail;
   return (
     <View style={isStacked ? styles.stack : styles.line}>
       {!isCompact && (

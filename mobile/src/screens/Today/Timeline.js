@@ -53,7 +53,10 @@ export function Timeline({ child, day, isToday, onOpenDay }) {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (!records || !childSync) return null;
     if (isComplete) return <EmptyDay child={child} isToday={isToday} />;
-    return <HistoryPending message={isToday ? t('today.loading') : null} />;
+    if (!isToday) return <HistoryPending />;
+    return (
+      <HistoryPending loadingMessage={t('today.loading')} offlineTitle={t('today.offlineTitle')} />
+    );
   };
 
   return (
