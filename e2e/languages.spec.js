@@ -19,7 +19,9 @@ test("the app follows the phone's language and leaves users' text alone", async 
 });
 
 test('a language chosen in Settings outlasts a restart', async ({ backend, openDevice }) => {
-  const { page } = await openDevice(await backend.createAccount());
+  const owner = await backend.createAccount();
+  await backend.createChild(owner);
+  const { page } = await openDevice(owner);
 
   await choosePreference(page, 'Language', 'Français');
   await expect(page.getByRole('heading', { name: 'Réglages' })).toBeVisible();
@@ -42,7 +44,7 @@ test("the sign-in e-mail is in the app's language", async ({ backend, openDevice
 
 test("a deletion is confirmed with the language's own word", async ({ backend, openDevice }) => {
   const { page } = await openDevice(await backend.createAccount(), { locale: 'de-DE' });
-  await page.getByRole('tab', { name: 'Optionen' }).click();
+  await page.getByRole('button', { name: 'Einstellungen' }).click();
   await page.getByRole('button', { name: /^Konto löschen/ }).click();
   await page.getByRole('button', { name: 'Mein Konto löschen' }).click();
 

@@ -30,7 +30,7 @@ export function createDurationFormat({ t }) {
     const dayCount = Math.floor(durationMs / millisecondsInDay);
     if (dayCount > 0) return t('format.duration.days', { count: dayCount });
     const { hours, minutes } = splitDuration(durationMs);
-    return `${hours}:${String(minutes).padStart(2, '0')}`;
+    return t('format.duration.elapsed', { hours, minutes: String(minutes).padStart(2, '0') });
   }
 
   function formatAgoWith(formatRecent, time, now) {

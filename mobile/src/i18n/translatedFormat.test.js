@@ -43,6 +43,17 @@ test.each([
 });
 
 test.each([
+  ['es-ES', 'hace 1:05 h'],
+  ['fr-FR', 'il y a 1\u00a0h\u00a005'],
+  ['pt-BR', 'há 1h05'],
+  ['de-DE', 'vor 1:05 h'],
+])('%s writes an elapsed time with its unit', (locale, expectedText) => {
+  const time = new Date(2026, 4, 20, 13, 25).getTime();
+
+  expect(createLocaleFormat(locale).formatAgo(time, NOW)).toBe(expectedText);
+});
+
+test.each([
   ['fr', 0, '0 entrée importée'],
   ['es', 0, '0 registros importados'],
   ['de', 1, '1 Eintrag importiert'],

@@ -45,7 +45,7 @@ export function Welcome() {
   const settingsButton = (
     <IconButton
       icon="settings-outline"
-      label={t('common.tabs.settings')}
+      label={t('settings.title')}
       onPress={() => navigation.navigate('Settings')}
     />
   );
