@@ -43,10 +43,10 @@ test.each([
 });
 
 test.each([
-  ['es-ES', 'hace 1:05 h'],
+  ['es-ES', 'hace 1:05\u00a0h'],
   ['fr-FR', 'il y a 1\u00a0h\u00a005'],
   ['pt-BR', 'há 1h05'],
-  ['de-DE', 'vor 1:05 h'],
+  ['de-DE', 'vor 1:05\u00a0h'],
 ])('%s writes an elapsed time with its unit', (locale, expectedText) => {
   const time = new Date(2026, 4, 20, 13, 25).getTime();
 
