@@ -13,6 +13,11 @@ function createLazyFormatter(locale, options) {
   };
 }
 
+/** Only AM and PM go to lower case: the German "Uhr" keeps its capital. */
+function lowerDayPeriod(text) {
+  return text.replace(/[AP]M/, (dayPeriod) => dayPeriod.toLowerCase());
+}
+
 /** @param {{t: Function, locale: string, uses24HourClock: boolean | null}} settings */
 export function createDateFormat({ t, locale, uses24HourClock }) {
   const createFormatter = (options) => createLazyFormatter(locale, options);
@@ -26,14 +31,14 @@ export function createDateFormat({ t, locale, uses24HourClock }) {
   const formatShortDay = createFormatter({ weekday: 'short', month: 'short', day: 'numeric' });
 
   function formatTime(time) {
-    return formatClockTime(time).toLowerCase();
+    return lowerDayPeriod(formatClockTime(time));
   }
 
   /** A 24-hour clock keeps its minutes, because a bare "06" does not read as a time. */
   function formatHour(hour) {
     const time = new Date(2000, 0, 1, hour);
     const hourText = formatClockHour(time);
-    return /^\d+$/.test(hourText) || uses24HourClock ? formatTime(time) : hourText.toLowerCase();
+    return /^\d+$/.test(hourText) || uses24HourClock ? formatTime(time) : lowerDayPeriod(hourText);
   }
 
   /** @param {number} dayFraction A position on the 24-hour clock face, from 0 to 1. */

@@ -5,9 +5,9 @@ import { createFormat } from './format';
 const LOCALES = ['es-ES', 'fr-FR', 'pt-BR', 'de-DE'];
 const NOW = new Date(2026, 4, 20, 14, 30).getTime();
 
-function createLocaleFormat(locale) {
+function createLocaleFormat(locale, uses24HourClock = true) {
   const t = i18n.getFixedT(locale.split('-')[0]);
-  return createFormat({ t, locale, uses24HourClock: true, unit: 'oz' });
+  return createFormat({ t, locale, uses24HourClock, unit: 'oz' });
 }
 
 test.each(LOCALES)('%s shows an amount with a decimal comma', (locale) => {
@@ -51,6 +51,10 @@ test.each([
   const time = new Date(2026, 4, 20, 13, 25).getTime();
 
   expect(createLocaleFormat(locale).formatAgo(time, NOW)).toBe(expectedText);
+});
+
+test('a German hour keeps its capital letter', () => {
+  expect(createLocaleFormat('de-DE', null).formatHour(18)).toBe('18 Uhr');
 });
 
 test.each([
