@@ -17,8 +17,8 @@ async function listAxeViolations(impacts) {
 function listControls() {
   const { aria, text } = window.axe.commons;
   window.axe.setup();
-  // The two elements with the role "none" are the focus trap of react-native-web's Modal.
-  const selector = 'button, input, textarea, [tabindex="0"]:not([role="none"])';
+  // The two presentational elements are the focus trap of react-native-web's Modal.
+  const selector = 'button, input, textarea, [tabindex="0"]:not([role="presentation"])';
   const controls = [...document.querySelectorAll(selector)]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
     .map((element) => ({

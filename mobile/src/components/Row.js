@@ -8,13 +8,14 @@ import { Typography } from './Typography';
 
 /**
  * One line of a RowGroup. `leading` replaces the icon tile, and `trailing` the chevron that a row
- * with `onPress` has.
+ * with `onPress` has. A wide `control` moves below the title when the two don't fit side by side.
  */
 export function Row({
   title,
   subtitle,
   subtitleLineCount,
   value,
+  control,
   icon,
   iconColor = 'accent',
   leading,
@@ -45,6 +46,7 @@ export function Row({
             {value}
           </Typography>
         )}
+        {control}
       </View>
       {trailing === undefined ? chevron : trailing}
     </Container>

@@ -59,7 +59,7 @@ export function ReportDates({ dates, onChange }) {
           <Row
             key={field}
             title={t(`report.dateField.${field}`)}
-            trailing={
+            control={
               <DateTimePicker
                 mode="date"
                 value={new Date(dates[field])}

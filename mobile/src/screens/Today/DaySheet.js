@@ -38,7 +38,7 @@ export function DaySheet({ child, day, isToday, records, onOpenDay, onClose }) {
       <Heading variant="sheetTitle" title={title} leading={<IconTile icon="calendar-outline" />} />
       <Row
         title={t('today.day.goTo')}
-        trailing={
+        control={
           <DateTimePicker
             mode="date"
             value={new Date(day.start)}
