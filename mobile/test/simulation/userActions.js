@@ -11,6 +11,7 @@ import {
   canAcknowledge,
   canChangeSleepEnd,
   canEditEntry,
+  canDeleteHomeNote,
   canLeaveHomeNote,
   canLog,
 } from '../../src/domain/permissions';
@@ -129,7 +130,8 @@ async function startShiftOrHandOff({ app, child, random, text, save }) {
 
 async function writeOrDeleteHomeNote({ app, child, random, text, save }) {
   if (!canLeaveHomeNote(child)) return undefined;
-  const [note] = (await app.readRecords(child.id)).homeNotes;
+  const { homeNotes } = await app.readRecords(child.id);
+  const note = homeNotes.find((homeNote) => canDeleteHomeNote(homeNote, app.userId));
   if (note && random.isChosen(0.25)) {
     return save({ action: 'delete', record: note }, app.deleteHomeNote(note));
   }
