@@ -92,6 +92,7 @@ class RecordStore(Generic[Reply]):
         return self.update(context, row, values)
 
     def _emit_change(self, context: Context, row: AnyRow, change: str) -> Reply:
-        reply = self.reply_model.model_validate(row)
+        # On a row, each camelCase alias is first looked up as an attribute, and fails slowly.
+        reply = self.reply_model.model_validate(row._asdict())
         emit_to_child_viewers(context, row.child_id, f"{self.event_prefix}:{change}", reply)
         return reply

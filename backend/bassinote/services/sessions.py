@@ -3,9 +3,11 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, insert, select, update
 
 from bassinote import limits
@@ -20,6 +22,7 @@ from bassinote.services.users import get_user
 from bassinote.settings import Settings
 
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 SESSION_IDLE_TIMEOUT = timedelta(days=limits.SESSION_IDLE_MAX_DAYS)
 
 SELECT_SESSION_LAST_USE = select(sessions.c.last_used_at).where(
@@ -35,12 +38,18 @@ class TokenClaims:
     session_id: UUID
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
-    key = load_signing_key(settings)
+    return verify_token(settings.secret_key, token)
+
+
+@lru_cache(VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(secret_key: SecretStr, token: str) -> TokenClaims:
+    """A token has no expiry of its own, so the result never changes. `require_session` ends it."""
+    key = load_signing_key(secret_key)
     try:
         payload = jwt.decode(
             token, key, algorithms=[TOKEN_ALGORITHM], options={"require": ["sub", "sid"]}
@@ -64,7 +73,7 @@ def create_session(context: Context, user_id: UUID, device_name: str | None) -> 
     )
     token = jwt.encode(
         {"sub": str(user_id), "sid": str(session_id)},
-        load_signing_key(context.settings),
+        load_signing_key(context.settings.secret_key),
         algorithm=TOKEN_ALGORITHM,
     )
     return SignInResult(token=token, user=get_user(context, user_id))
