@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAdapters } from '../../adapters/AdaptersContext';
+import { hideToast } from '../../components/Toast';
 import { canLog } from '../../domain/permissions';
 import { useActiveChildren } from '../../hooks/useSelectedChild';
 
@@ -15,7 +16,11 @@ export function useChildSelection() {
     .filter((child) => canLog(child) && chosenIds?.includes(child.id))
     .map((child) => child.id);
 
-  const startSelecting = useCallback(() => setChosenIds([]), []);
+  const startSelecting = useCallback(() => {
+    // The toast of the last entry would cover the button that confirms the selection.
+    hideToast();
+    setChosenIds([]);
+  }, []);
   const stopSelecting = useCallback(() => setChosenIds(null), []);
   /** Selects all of `childIds`, or clears them if they are all selected already. */
   const toggleChildren = useCallback(
