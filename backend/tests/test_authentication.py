@@ -2,11 +2,13 @@ from dataclasses import replace
 
 import jwt
 import pytest
+from pydantic import SecretStr
 
 from bassinote import limits
 from bassinote.database import Database
+from bassinote.errors import UnauthenticatedError
 from bassinote.jobs import delete_expired_rows
-from bassinote.services.sessions import TOKEN_ALGORITHM
+from bassinote.services.sessions import TOKEN_ALGORITHM, decode_token
 from tests.support.api import Api, get_error, read_json
 from tests.support.clock import FakeClock
 from tests.support.databases import dump_tables
@@ -37,8 +39,18 @@ def test_token_signed_with_another_key_is_refused(api: Api) -> None:
     assert get_error(replace(actor, token=token).get("/me")) == (401, "unauthenticated")
 
 
+def test_cached_token_is_refused_after_the_secret_key_changes(api: Api) -> None:
+    token = api.sign_in("Rosa").token
+    settings = api.server.runtime.settings
+    decode_token(settings, token)
+
+    with pytest.raises(UnauthenticatedError):
+        decode_token(settings.model_copy(update={"secret_key": SecretStr("x" * 32)}), token)
+
+
 def test_idle_session_expires(api: Api, clock: FakeClock) -> None:
     actor = api.sign_in("Rosa")
+    actor.get("/me").raise_for_status()
     clock.advance(days=limits.SESSION_IDLE_MAX_DAYS)
 
     assert get_error(actor.get("/me")) == (401, "unauthenticated")
