@@ -117,6 +117,8 @@ test('one of two roles can be removed', async ({ daycare, openDevice }) => {
   await sheet.getByRole('button', { name: /^Helper/ }).click();
   await sheet.getByRole('button', { name: 'Remove this role' }).click();
   await confirmDialog(page, 'Remove this role?', 'Remove this role');
+  await expect(sheet.getByRole('button', { name: /^Parent Mila/ })).toBeVisible();
+  await page.keyboard.press('Escape');
 
   await expect(page.getByRole('button', { name: /^Priya Mila Parent/ })).toBeVisible();
 });

@@ -34,9 +34,9 @@ test('starting a sleep while one is open asks whether to end that one', async ({
   backend,
 }) => {
   const { page, owner, child } = diary;
-  const sheet = await openQuickLog(page);
   await backend.createEntry(owner, child, { type: 'sleep', minutesAgo: 10 });
   await expect(getStatusCard(page)).toContainText('Asleep 0:10');
+  const sheet = await openQuickLog(page);
 
   await sheet.getByRole('button', { name: 'Start a new sleep' }).click();
   await page.getByRole('button', { name: 'End it and start a new one' }).click();

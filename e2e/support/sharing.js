@@ -21,7 +21,7 @@ export async function openJoinScreen(page) {
 
 export async function submitInviteCode(page, text) {
   await getInviteField(page).fill(text);
-  await page.getByRole('button', { name: 'Join' }).click();
+  await page.getByRole('button', { name: 'Join', exact: true }).click();
 }
 
 /** Delivers a link to the running app. In a browser, expo-linking reads it on a message event. */
