@@ -115,6 +115,18 @@ def test_uninvolved_helper_cannot_change_the_end(
     assert get_error(response) == (403, "role_forbidden")
 
 
+def test_late_change_to_the_end_of_a_deleted_sleep_is_ignored(
+    daycare: Daycare, sleep: Any, clock: FakeClock
+) -> None:
+    end_sleep(daycare.owner, sleep)
+    daycare.owner.delete(f"/entries/{sleep['id']}")
+    end_sleep(daycare.helper, sleep)
+
+    response = daycare.helper.edit_entry(sleep, endedAt=clock.format_time(minutes=-3))
+
+    assert read_json(response)["deletedAt"] is not None
+
+
 def test_editing_the_start_does_not_reopen(daycare: Daycare, sleep: Any, clock: FakeClock) -> None:
     end_sleep(daycare.helper, sleep)
 

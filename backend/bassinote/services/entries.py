@@ -68,9 +68,13 @@ def can_edit_entry(context: UserContext, row: AnyRow, role: Role) -> bool:
 
 
 def can_edit_sleep_end(context: UserContext, row: AnyRow) -> bool:
-    """A sleep's end is open to whoever ended it, and to any caregiver while it has none."""
+    """A sleep's end is open to whoever ended it, and to any caregiver while it has none.
+
+    A deleted sleep records no End taps, so a late change to its end is ignored and not refused.
+    """
     has_ended_it = str(context.user_id) in row.ending_user_ids
-    return row.type == EntryType.SLEEP and (row.ended_at is None or has_ended_it)
+    is_open_to_all = row.ended_at is None or row.deleted_at is not None
+    return row.type == EntryType.SLEEP and (is_open_to_all or has_ended_it)
 
 
 def is_edit_outdated(row: AnyRow, write_time: WriteTime) -> bool:
