@@ -5,10 +5,14 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-/** Replaces a pushed screen whose child or circle is no longer the user's to see. */
-export function NoAccessScreen({ title }) {
+/**
+ * Replaces a screen whose child or circle is no longer the user's to see. Its button pops the stack
+ * to Rooms; a tab passes its own `onLeave`.
+ */
+export function NoAccessScreen({ title, onLeave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const popToRooms = () => navigation.popTo('Tabs', { screen: 'Rooms' });
   return (
     <Screen>
       <EmptyState
@@ -19,7 +23,7 @@ export function NoAccessScreen({ title }) {
         <Button
           variant="secondary"
           label={t('common.backToRooms')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Rooms' })}
+          onPress={onLeave ?? popToRooms}
         />
       </EmptyState>
     </Screen>

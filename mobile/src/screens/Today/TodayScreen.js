@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DiaryNotices } from '../../components/DiaryNotices';
 import { Heading } from '../../components/Heading';
+import { NoAccessScreen } from '../../components/NoAccessScreen';
 import { NoChildState } from '../../components/NoChildState';
 import { Screen } from '../../components/Screen';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSelectedChild } from '../../hooks/useSelectedChild';
 import { showDay, showToday, useShownDay } from '../../hooks/useShownDay';
 import { useRevokedChildren } from '../../hooks/useSyncStatus';
-import { AccessLostScreen } from './AccessLostScreen';
 import { Timeline } from './Timeline';
 import { TodayHeader } from './TodayHeader';
 
@@ -32,7 +32,11 @@ export function TodayScreen({ navigation }) {
 
   // Falling back to another child unannounced would invite an entry in the wrong diary.
   if (revokedChildren.childIds.includes(selectedChildId)) {
-    return <AccessLostScreen onContinue={revokedChildren.dismiss} />;
+    const leaveScreen = () => {
+      revokedChildren.dismiss();
+      navigation.navigate('Rooms');
+    };
+    return <NoAccessScreen onLeave={leaveScreen} />;
   }
   if (!child) {
     return (
